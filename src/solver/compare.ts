@@ -1,0 +1,11 @@
+const TIE_TOLERANCE = 1e-9;
+
+/** Whether two computed numbers are equal up to rounding, so that 0.1 + 0.2 is 0.3. */
+export function isTie(left: number, right: number): boolean {
+  return Math.abs(left - right) <= TIE_TOLERANCE * Math.min(Math.abs(left), Math.abs(right));
+}
+
+export function compare(left: number, right: number): -1 | 0 | 1 {
+  if (isTie(left, right)) return 0;
+  return left < right ? -1 : 1;
+}

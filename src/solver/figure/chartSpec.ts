@@ -1,0 +1,69 @@
+export type Point = readonly [x: number, y: number];
+
+/** Colour by meaning: demand or player 1, supply or player 2, a third series or revenue, and so on. */
+export type Role = 'demand' | 'supply' | 'third' | 'loss' | 'answer' | 'reference';
+
+export type Shape =
+  /** Endless both ways. */
+  | { kind: 'line'; through: Point; direction: Point }
+  | { kind: 'path'; points: Point[] }
+  /** y = y₀ (x / x₀)^exponent, measured from the opposite corner `from` if there is one. */
+  | { kind: 'power'; through: Point; exponent: number; from?: Point }
+  | { kind: 'logarithm' }
+  /** An L with its corner here, open to the top and the right. */
+  | { kind: 'elbow'; corner: Point };
+
+export interface Curve {
+  label: string;
+  role: Role;
+  shape: Shape;
+  dashed: boolean;
+}
+
+export interface Region {
+  /** The value in the table that this area measures. */
+  key: string;
+  label: string;
+  role: Role;
+  polygons: Point[][];
+  /** For a region that lies over others, such as the cost of a subsidy. */
+  outlined: boolean;
+}
+
+export interface Marker {
+  at: Point;
+  role: Role;
+  label: string;
+  /** The axes that get a drop line and the value. */
+  drops: 'both' | 'x' | 'y' | 'none';
+}
+
+/** A measured distance, such as a shortage. */
+export interface Span {
+  from: Point;
+  to: Point;
+  label: string;
+  role: Role;
+  /** An arrow points at `to`; without one, both ends get a bar. */
+  arrow: boolean;
+  /** Moves a span on an axis into the plot, so that several fit side by side. */
+  lane: number;
+}
+
+/** A figure in the problem's own units. It holds plain data, and the renderer knows no economics. */
+export interface ChartSpec {
+  description: string;
+  /** Spells out the letters and short labels in the figure. */
+  caption: string;
+  xLabel: string;
+  yLabel: string;
+  /** The corners of what must be in view. */
+  low: Point;
+  high: Point;
+  /** A box ends exactly at `high` and is closed on all sides. */
+  boxed: boolean;
+  curves: Curve[];
+  regions: Region[];
+  markers: Marker[];
+  spans: Span[];
+}

@@ -1,0 +1,100 @@
+import type { Phrase } from '../text/phrase';
+import type { NumberKind } from '../text/readNumber';
+import { type ModelId, modelIndex, type TopicId } from '../text/strings/modelIndex';
+import type { Inputs, Options, Problem } from './types';
+import type { Wording } from './working/wording';
+import type { Worksheet } from './working/worksheet';
+
+export interface ParamRules {
+  kind: NumberKind;
+  min?: number;
+  max?: number;
+  excludesMin?: boolean;
+  excludesMax?: boolean;
+  integer: boolean;
+  optional?: boolean;
+  /** Said in place of the range when the value is 0 or below. */
+  explainLow?: (value: number) => Wording | undefined;
+  unit?: Phrase;
+  hint?: Phrase;
+  /** The form shows this field once one of these has been filled in. */
+  revealedBy?: string[];
+  /** Kept off the what-if slider, because it cannot move alone. */
+  fixed?: boolean;
+}
+
+export interface ParamDef extends ParamRules {
+  key: string;
+  symbol: string;
+  /** In English; `title` has every language. */
+  label: string;
+  title: Phrase;
+  default: number | null;
+}
+
+export interface OptionDef {
+  name: string;
+  title: Phrase;
+  /** By value. The first is the default. */
+  choices: Record<string, string | Phrase>;
+}
+
+export type FormItem = ParamDef | OptionDef;
+
+/** Why a problem cannot be solved, and the input to blame if there is one. */
+export interface Fault {
+  key?: string;
+  message: Wording;
+}
+
+export interface Example extends Omit<Problem, 'modelId' | 'strategyNames'> {
+  title?: Phrase;
+  strategies?: [Phrase[], Phrase[]];
+}
+
+export interface ModelSource {
+  id: ModelId;
+  /** The options and the inputs that they call for, in the form's order. */
+  form: (options: Options) => FormItem[];
+  equations: (options: Options) => Wording[];
+  /** What the numbers typed so far stand for. */
+  preview?: (inputs: Inputs, options: Options) => Wording[];
+  /** Rules between inputs. It runs once each input is valid on its own. */
+  check?: (inputs: Inputs, options: Options) => Fault | undefined;
+  work: (sheet: Worksheet) => void;
+  /** Keys of values, most important first. */
+  headline: string[];
+  examples: Example[];
+  hasChart: boolean;
+  hasWhatIf?: boolean;
+  hasPayoffs?: boolean;
+}
+
+export interface ModelDef extends ModelSource {
+  topic: TopicId;
+  /** In English; `title` has every language. */
+  name: string;
+  title: Phrase;
+  options: OptionDef[];
+  /** Every input that some choice of options calls for. */
+  params: ParamDef[];
+}
+
+export function isParam(item: FormItem): item is ParamDef {
+  return 'key' in item;
+}
+
+/** The problem's options, with each absent one at its first value. */
+export function withDefaults(options: OptionDef[], chosen: Options = {}): Options {
+  return Object.fromEntries(options.map(({ name, choices }) => [name, chosen[name] ?? Object.keys(choices)[0]]));
+}
+
+export function defineModel(source: ModelSource): ModelDef {
+  const { topic, name: title } = modelIndex[source.id];
+  const options = source.form({}).filter((item): item is OptionDef => !isParam(item));
+  const variants = options.flatMap(({ name, choices }) => Object.keys(choices).map((value) => ({ [name]: value })));
+  const params = [{}, ...variants]
+    .flatMap((variant) => source.form(withDefaults(options, variant)).filter(isParam))
+    .filter((param, index, all) => all.findIndex(({ key }) => key === param.key) === index);
+  return { ...source, topic, name: title.en, title, options, params };
+}

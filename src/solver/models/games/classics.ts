@@ -1,0 +1,23 @@
+import type { Phrase } from '../../../text/phrase';
+import { classicText as text } from '../../../text/strings/games';
+import type { Example } from '../../model';
+
+/** Both players have the same strategies. The cells run row by row. */
+function classic(title: Phrase, strategies: Phrase[], ...cells: [number, number][]): Example {
+  const size = strategies.length;
+  const payoffs = strategies.map((_, row) => cells.slice(row * size, (row + 1) * size));
+  return { title, inputs: {}, strategies: [strategies, strategies], payoffs };
+}
+
+export const CLASSICS = [
+  classic(text.dilemma, [text.cooperate, text.defect], [-1, -1], [-3, 0], [0, -3], [-2, -2]),
+  classic(text.sexes, [text.opera, text.football], [2, 1], [0, 0], [0, 0], [1, 2]),
+  classic(text.pennies, [text.heads, text.tails], [1, -1], [-1, 1], [-1, 1], [1, -1]),
+  classic(text.chicken, [text.swerve, text.straight], [0, 0], [-1, 1], [1, -1], [-10, -10]),
+  classic(text.stagHunt, [text.stag, text.hare], [4, 4], [0, 3], [3, 0], [3, 3]),
+  // prettier-ignore
+  classic(text.roshambo, [text.rock, text.paper, text.scissors],
+    [0, 0], [-1, 1], [1, -1],
+    [1, -1], [0, 0], [-1, 1],
+    [-1, 1], [1, -1], [0, 0]),
+];

@@ -1,0 +1,39 @@
+import { gameText as text } from '../../../text/strings/games';
+import { roundedNumeral } from '../../working/numeral';
+import { joined, listed, say, tuple, type Wording } from '../../working/wording';
+import { membersOf, type Mix } from './equilibria';
+import { type Game, isPure, probabilities } from './game';
+import { printRational, type Rational, toNumber } from './rational';
+
+export function playerNumber(player: number): string {
+  return String(player + 1);
+}
+
+export function namesOf({ names }: Game, player: number, strategies: number[]): Wording {
+  return joined(
+    strategies.map((strategy) => names[player][strategy]),
+    ', ',
+  );
+}
+
+/** An exact fraction, and its decimal where that helps. */
+export function withDecimal(value: Rational): Wording {
+  if (value.bottom === 1n) return printRational(value);
+  return (pen) => {
+    const { text: decimal, value: rounded } = roundedNumeral(toNumber(value), pen);
+    return `${printRational(value)} ${rounded === toNumber(value) ? '=' : '≈'} ${decimal}`;
+  };
+}
+
+/** "(Defect, Defect)", or a line for each player with the probability of each strategy. */
+export function describeProfile({ names }: Game, mixes: Mix[]): Wording {
+  if (mixes.every(isPure)) return tuple(...mixes.map(({ support }, player) => names[player][membersOf(support)[0]]));
+  const lines = mixes.map((mix, player) => {
+    const chances = probabilities(mix);
+    const played = membersOf(mix.support).map((strategy) =>
+      isPure(mix) ? names[player][strategy] : joined([printRational(chances[strategy]), names[player][strategy]]),
+    );
+    return joined([say(text.player, { player: playerNumber(player) }), listed(played)], ': ');
+  });
+  return joined(lines, '\n');
+}

@@ -1,0 +1,25 @@
+import { greatestDivisor, readRational } from './rational';
+
+/** One player's payoffs as whole numbers over a common denominator, by own strategy and then the other's. */
+export interface PayoffTable {
+  cells: bigint[][];
+  denominator: bigint;
+}
+
+/** One player's payoffs as typed, by own strategy and then the other's. */
+export function ownPayoffs(payoffs: number[][][], player: number): number[][] {
+  if (player === 0) return payoffs.map((row) => row.map((cell) => cell[0]));
+  return payoffs[0].map((_, column) => payoffs.map((row) => row[column][1]));
+}
+
+export function payoffTable(payoffs: number[][][], player: number): PayoffTable {
+  const fractions = ownPayoffs(payoffs, player).map((row) => row.map(readRational));
+  let denominator = 1n;
+  for (const row of fractions) {
+    for (const { bottom } of row) if (bottom !== 1n) denominator *= bottom / greatestDivisor(denominator, bottom);
+  }
+  const cells = fractions.map((row) =>
+    row.map(({ top, bottom }) => (bottom === denominator ? top : top * (denominator / bottom))),
+  );
+  return { cells, denominator };
+}

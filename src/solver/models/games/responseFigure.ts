@@ -1,0 +1,47 @@
+import { gameText as text } from '../../../text/strings/games';
+import { type Figure, pathThrough, type Place } from '../../figure/figure';
+import { joined, listed, say, tuple, type Wording } from '../../working/wording';
+import { type Game, PLAYERS, probabilities } from './game';
+import { playerNumber } from './gameWording';
+import type { PayoffTable } from './payoffTable';
+import { printRational, toNumber } from './rational';
+
+/** A player's best response in a 2×2 game, as (own chance, the other's chance) of the first strategy. */
+function responsePath({ cells: [first, second] }: PayoffTable): [number, number][] | undefined {
+  const [gainAtOne, gainAtZero] = [first[0] - second[0], first[1] - second[1]];
+  if (gainAtOne === 0n && gainAtZero === 0n) return undefined;
+  const start = gainAtZero > 0n || (gainAtZero === 0n && gainAtOne < 0n) ? 1 : 0;
+  const end = gainAtOne > 0n || (gainAtOne === 0n && gainAtZero < 0n) ? 1 : 0;
+  const size = (gain: bigint): bigint => (gain < 0n ? -gain : gain);
+  const turn = toNumber({ top: size(gainAtZero), bottom: size(gainAtZero) + size(gainAtOne) });
+  return [
+    [start, 0],
+    [start, turn],
+    [end, turn],
+    [end, 1],
+  ];
+}
+
+export function drawResponses(figure: Figure, game: Game): void {
+  const [across, up] = PLAYERS.map((player) =>
+    say(text.chanceOf, { symbol: 'pq'[player], player: playerNumber(player), name: game.names[player][0] }),
+  );
+  figure.box(across, up, [1, 1]);
+  const caption: Wording[] = [text.chartCaption];
+  for (const player of PLAYERS) {
+    const slots = { player: playerNumber(player) };
+    const path = responsePath(game.tables[player]);
+    if (!path) caption.push(say(text.alwaysIndifferent, slots));
+    else if (player === 0) figure.curve(say(text.player, slots), 'demand', pathThrough(...path));
+    else
+      figure.dashedCurve(
+        say(text.player, slots),
+        'supply',
+        pathThrough(...path.map(([own, other]): Place => [other, own])),
+      );
+  }
+  const points = game.equilibria.map((mixes) => mixes.map((mix) => probabilities(mix)[0]));
+  for (const [p, q] of points) figure.solution([toNumber(p), toNumber(q)]);
+  figure.caption(joined(caption));
+  figure.describe(say(text.describe, { points: listed(points.map((point) => tuple(...point.map(printRational)))) }));
+}

@@ -1,0 +1,56 @@
+import { symbols } from '../../../text/strings/economics';
+import { cournotText as text, duopolyText } from '../../../text/strings/oligopoly';
+import { captioned, DEMAND_FIELDS, demandTemplate, readDemand } from '../../linear/curves';
+import { COST_FIELD } from '../../linear/monopolist';
+import { defineModel } from '../../model';
+import { COST, OPTIONAL, param, ZERO_OR_MORE } from '../../params';
+import { Term } from '../../working/term';
+import { math, type Wording } from '../../working/wording';
+import { workManyFirms } from './cournot/manyFirms';
+import { workTwoFirms } from './cournot/twoFirms';
+import { duopolyTemplates, totalCost } from './duopoly';
+
+const TWO_FIRM_FIELDS = [
+  param('c1', 'c₁', duopolyText.cost1, COST),
+  param('e1', 'e₁', text.slope1, OPTIONAL, ZERO_OR_MORE, { hint: text.slopeHint }),
+  param('c2', 'c₂', duopolyText.cost2, COST),
+  param('e2', 'e₂', text.slope2, OPTIONAL, ZERO_OR_MORE),
+];
+
+const MANY_FIRM_FIELDS = [
+  param('n', 'n', text.firmCount, { min: 2, max: 1000, excludesMin: false, integer: true }),
+  COST_FIELD,
+];
+
+function previewCost(subscript: string, c = 0, e = 0): Wording {
+  const cost = totalCost({ c: new Term(c, 'given'), d: new Term(e, 'given') }, `q${subscript}`);
+  return captioned(text.totalCost, math`C${subscript} = ${cost}`);
+}
+
+export const cournot = defineModel({
+  id: 'cournot',
+  form: ({ firms }) => [
+    ...DEMAND_FIELDS,
+    { name: 'firms', title: text.firms, choices: { two: text.two, many: text.many } },
+    ...(firms === 'many' ? MANY_FIRM_FIELDS : TWO_FIRM_FIELDS),
+  ],
+  equations: (options) =>
+    options.firms === 'many'
+      ? [demandTemplate(options), math`${symbols.marginalCost} = c`]
+      : [
+          ...duopolyTemplates(options),
+          math`${symbols.marginalCost}₁ = c₁ + e₁q₁`,
+          math`${symbols.marginalCost}₂ = c₂ + e₂q₂`,
+        ],
+  preview: ({ c, c1, c2, e1, e2 }, { firms }) =>
+    firms === 'many' ? [previewCost('', c)] : [previewCost('₁', c1, e1), previewCost('₂', c2, e2)],
+  work: (sheet) => (sheet.options.firms === 'many' ? workManyFirms : workTwoFirms)(sheet, readDemand(sheet)),
+  headline: ['q1', 'q2', 'price'],
+  examples: [
+    { inputs: { a: 120, b: 1, c1: 30, c2: 30 } },
+    { inputs: { a: 100, b: 1, c1: 4, e1: 1, c2: 22 } },
+    { inputs: { a: 120, b: 1, n: 3, c: 24 }, options: { firms: 'many' } },
+  ],
+  hasChart: true,
+  hasWhatIf: true,
+});

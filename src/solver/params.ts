@@ -1,0 +1,37 @@
+import type { Phrase } from '../text/phrase';
+import { unitText } from '../text/strings/economics';
+import { validationText } from '../text/strings/validation';
+import type { ParamDef, ParamRules } from './model';
+
+export const ANY_SIGN: Partial<ParamRules> = { min: undefined };
+export const ZERO_OR_MORE: Partial<ParamRules> = { excludesMin: false };
+export const RATE: Partial<ParamRules> = { ...ZERO_OR_MORE, kind: 'rate' };
+export const PROBABILITY: Partial<ParamRules> = { ...ZERO_OR_MORE, kind: 'probability', max: 1 };
+export const EXPONENT: Partial<ParamRules> = { kind: 'exponent' };
+export const OPTIONAL: Partial<ParamRules> = { optional: true };
+export const PER_UNIT: Partial<ParamRules> = { unit: unitText.perUnit };
+export const UNITS: Partial<ParamRules> = { unit: unitText.units };
+export const MONEY: Partial<ParamRules> = { unit: unitText.money };
+
+/** A constant marginal cost, which is zero when left empty. */
+export const COST: Partial<ParamRules> = {
+  ...OPTIONAL,
+  ...PER_UNIT,
+  explainLow: (value) => (value === 0 ? validationText.zeroCost : undefined),
+};
+
+/** An input that must be above 0, unless one of the rules says otherwise. */
+export function param(key: string, symbol: string, title: Phrase, ...rules: Partial<ParamRules>[]): ParamDef {
+  const base: ParamDef = {
+    key,
+    symbol,
+    title,
+    label: title.en,
+    kind: 'number',
+    min: 0,
+    excludesMin: true,
+    integer: false,
+    default: null,
+  };
+  return Object.assign(base, ...rules);
+}

@@ -1,0 +1,42 @@
+import { DECIMAL_SEPARATOR, type Locale } from './locale';
+import { placesFor, plainDigits, printPlain, roundTo, shiftPoint, typedFraction } from './printNumber';
+import { isShare, type NumberKind, readNumber } from './readNumber';
+
+/** The text that puts a stored value back into a field. It reads to the identical number. */
+export function fieldText(value: number, kind: NumberKind, locale: Locale): string {
+  const fraction = typedFraction(value);
+  if (fraction) {
+    const { numerator, denominator } = fraction;
+    return isShare(kind) && value > 1 ? `${numerator * 100}/${denominator}%` : `${numerator}/${denominator}`;
+  }
+  const digits = kind === 'rate' || (isShare(kind) && value > 1) ? percentDigits(value) : plainDigits(value);
+  return digits.replace('.', DECIMAL_SEPARATOR[locale]);
+}
+
+/** Moves the point in the text: a detour through a double could change the last of 17 digits. */
+function percentDigits(value: number): string {
+  const [whole, part = ''] = plainDigits(value).split('.');
+  const hundreds = (whole + part.padEnd(2, '0').slice(0, 2)).replace(/^(-?)0+(?=\d)/, '$1');
+  return part.length > 2 ? `${hundreds}.${part.slice(2)}%` : `${hundreds}%`;
+}
+
+function printEchoed(value: number, locale: Locale): string {
+  const shown = typedFraction(value) ? roundTo(value, Math.max(2, placesFor(value, 6))) : value;
+  return `${shown === value ? '=' : '≈'} ${printPlain(shown, locale)}`;
+}
+
+/** How a field's text was read ("= 1000"), unless the text is the plain way to write its value. */
+export function echoReading(typed: string, value: number, kind: NumberKind, locale: Locale): string | undefined {
+  if (isShare(kind)) {
+    const percent = typedFraction(value) ? value * 100 : shiftPoint(value, 2);
+    return `${printEchoed(value, locale)} ${printEchoed(percent, locale)} %`;
+  }
+  return typed.trim().replace('-', '−') === printPlain(value, locale) ? undefined : printEchoed(value, locale);
+}
+
+/** Rewrites text whose meaning depends on the language, such as "1.000", so that it keeps its value. */
+export function carryOver(typed: string, kind: NumberKind, from: Locale, to: Locale): string {
+  if (from === to) return typed;
+  const { value } = readNumber(typed, kind, from);
+  return value === undefined || value === readNumber(typed, kind, to).value ? typed : fieldText(value, kind, to);
+}
