@@ -41,10 +41,12 @@ export interface OptionDef {
 
 export type FormItem = ParamDef | OptionDef;
 
-/** Why a problem cannot be solved, and the input to blame if there is one. */
+/** Why a problem cannot be solved, and the input to blame. */
 export interface Fault {
-  key?: string;
+  key: string;
   message: Wording;
+  /** Each input is fine alone, but they do not fit together. */
+  isBetweenInputs?: boolean;
 }
 
 export interface Example extends Omit<Problem, 'modelId' | 'strategyNames'> {

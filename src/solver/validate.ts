@@ -32,7 +32,7 @@ export function inputFaults(model: ModelDef, inputs: Inputs, options: Options): 
       return message ? [{ key: param.key, message }] : [];
     });
   const crossFault = faults.length === 0 ? model.check?.(inputs, options) : undefined;
-  return crossFault ? [crossFault] : faults;
+  return crossFault ? [{ ...crossFault, isBetweenInputs: true }] : faults;
 }
 
 function isListOf(value: unknown, min: number, max: number, isItem: (item: unknown) => boolean): value is unknown[] {
@@ -79,6 +79,7 @@ export function problemFault(model: ModelDef, problem: Problem): Wording | undef
   if (model.hasPayoffs) return payoffFault(problem);
   if (problem.payoffs !== undefined) return say(text.notCalledFor, { key: 'payoffs' });
   const [fault] = inputFaults(model, problem.inputs, options);
-  const blamed = params.find(({ key }) => key === fault?.key);
-  return blamed ? joined([blamed.title, ` (${blamed.symbol}): `, fault.message], '') : fault?.message;
+  if (!fault || fault.isBetweenInputs) return fault?.message;
+  const blamed = params.find(({ key }) => key === fault.key)!;
+  return joined([blamed.title, ` (${blamed.symbol}): `, fault.message], '');
 }

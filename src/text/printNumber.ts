@@ -93,3 +93,8 @@ export function printGiven(value: number, locale: Locale): string {
   const fraction = typedFraction(value);
   return fraction ? printFraction(fraction) : printPlain(value, locale);
 }
+
+/** A row of the results table, which holds either a number or words. */
+export function printValue(value: number | string, display: Display): string {
+  return typeof value === 'number' ? printFixed(value, display) : value;
+}

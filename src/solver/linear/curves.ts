@@ -77,7 +77,7 @@ export function readSupply(sheet: Worksheet): Supply {
     return typed;
   }
   sheet.step(text.invertSupply, math`Q = ${supplySide(typed, 'P')}`);
-  const supply = { c: sheet.derive('c′', typed.c.negated().over(typed.d)), d: sheet.derive('d′', ONE.over(typed.d)) };
+  const supply = { c: sheet.derive('c′', typed.c.over(typed.d).negated()), d: sheet.derive('d′', ONE.over(typed.d)) };
   sheet.line(math`P = c′ + d′Q = ${supplySide(supply)}`);
   return supply;
 }

@@ -5,7 +5,7 @@ import type { Demand, Outcome, Supply } from './curves';
 
 /** The quantity that sellers offer at a price of 0, where supply starts below the axis. */
 export function freeUnits({ c, d }: Supply): Term {
-  return c.negated().over(d);
+  return c.over(d).negated();
 }
 
 /** `lastValue` is what the last unit is worth, where rationing keeps that above the price. */

@@ -33,9 +33,9 @@ export const elasticityText = {
   secondQuantity: phrase('Second quantity', 'Cantidad final', 'Menge nachher'),
 
   noChange: phrase(
-    'Must differ from the first value: with no change there is no elasticity.',
-    'Debe ser distinto del valor inicial: sin cambio no hay elasticidad.',
-    'Muss vom ersten Wert abweichen: Ohne Änderung gibt es keine Elastizität.',
+    'The two values must differ: with no change there is no elasticity.',
+    'Los dos valores deben ser distintos: sin cambio no hay elasticidad.',
+    'Die beiden Werte müssen verschieden sein: Ohne Änderung gibt es keine Elastizität.',
   ),
   noQuantities: phrase(
     'The two quantities cannot both be 0.',

@@ -47,9 +47,9 @@ export const insuranceText = {
     'Der Schaden darf das Vermögen nicht übersteigen.',
   ),
   logOfZero: phrase(
-    'This leaves a wealth of 0, and ln 0 does not exist.',
-    'Esto deja una riqueza de 0, y ln 0 no existe.',
-    'So bleibt ein Vermögen von 0, und ln 0 gibt es nicht.',
+    'An outcome leaves a wealth of 0, and ln 0 does not exist.',
+    'Un resultado deja una riqueza de 0, y ln 0 no existe.',
+    'In einem Ausgang bleibt ein Vermögen von 0, und ln 0 gibt es nicht.',
   ),
   incomplete: phrase(
     'Fill in the outcomes in order, each with its wealth and its probability.',

@@ -41,7 +41,11 @@ export const pricingText = {
   sales: phrase('Sales revenue', 'Ingresos por ventas', 'Umsatz'),
   ratio: phrase('Advertising-to-sales ratio', 'Publicidad sobre ventas', 'Werbequote'),
   advertising: phrase('Advertising budget', 'Presupuesto de publicidad', 'Werbebudget'),
-  notZero: phrase('Must not be 0.', 'No puede ser 0.', 'Darf nicht 0 sein.'),
+  notZero: phrase(
+    'The price elasticity must not be 0.',
+    'La elasticidad precio no puede ser 0.',
+    'Die Preiselastizität darf nicht 0 sein.',
+  ),
   dorfmanSteiner: phrase(
     'By the Dorfman-Steiner rule, advertising’s share of sales is the ratio of the two elasticities.',
     'Según la regla de Dorfman-Steiner, la publicidad sobre las ventas es el cociente de las dos elasticidades.',

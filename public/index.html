@@ -1,0 +1,56 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#05060A" />
+    <meta name="color-scheme" content="dark" />
+    <meta name="description" content="Solves microeconomics problems offline, with the steps and the figure." />
+    <title>Economics Problem Solver</title>
+    <link rel="icon" href="icon-192.png" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
+    <link rel="manifest" href="manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        background: #05060a;
+      }
+      body {
+        overflow: hidden;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #35ff88;
+      }
+      [data-touchable] {
+        transition: transform 120ms cubic-bezier(0.3, 1.6, 0.6, 1);
+      }
+      [data-touchable]:active {
+        transform: scale(0.97);
+        opacity: 0.85;
+      }
+      [data-touchable][aria-disabled='true'] {
+        transform: none;
+        opacity: 0.4;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        [data-touchable]:active {
+          transform: none;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root" role="main"></div>
+  </body>
+</html>

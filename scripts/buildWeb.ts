@@ -1,0 +1,27 @@
+/** Writes the web export to dist/, with the service worker that makes it work offline. */
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+
+import { generateSW } from 'workbox-build';
+
+import { HEADLESS, runExpo } from './expo';
+
+const PAGE = 'dist/index.html';
+
+// It waits, so that filling the cache does not compete with the first screen.
+const REGISTER_WORKER = `<script>addEventListener('load', () => setTimeout(() => navigator.serviceWorker?.register('sw.js'), 1500))</script>`;
+
+runExpo(['export', '--platform', 'web', ...process.argv.slice(2)], { ...HEADLESS, WEB_BASE_URL: '.' });
+rmSync('dist/metadata.json');
+writeFileSync(PAGE, readFileSync(PAGE, 'utf8').replace('</body>', `${REGISTER_WORKER}</body>`));
+
+void generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*'],
+  // The default skips node_modules, where Expo puts the libraries' assets.
+  globIgnores: [],
+  swDest: 'dist/sw.js',
+  navigateFallback: 'index.html',
+  inlineWorkboxRuntime: true,
+  clientsClaim: true,
+  sourcemap: false,
+});

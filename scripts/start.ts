@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+runExpo(['start', '--web', ...process.argv.slice(2)]);

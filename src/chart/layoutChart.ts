@@ -1,0 +1,179 @@
+import type { ChartSpec, Marker, Point, Role } from '../solver';
+import type { Display } from '../text/locale';
+import { makeAxis } from './axis';
+import { AXIS_GAP, labelAxis } from './axisLabels';
+import { type Box, boxAround, clamp, clipPolygon, holds } from './geometry';
+import { LabelBoard, labelWidth, type PlacedLabel, type Spot, spotsAlong, spotsAround } from './labelBoard';
+import { traceSpan } from './spans';
+import { LABEL_HEIGHT, shortenedTo } from './textWidth';
+import { type Plot, trace } from './trace';
+
+export const DOT_RADIUS = 4.5;
+
+const EDGE = 6;
+const RIGHT_MARGIN = 14;
+
+export type Frame = Pick<ChartSpec, 'low' | 'high'>;
+
+export interface Stroke {
+  role: Role;
+  style: 'solid' | 'dashed' | 'guide' | 'span';
+  runs: Point[][];
+}
+
+export interface LegendEntry {
+  label: string;
+  role: Role;
+  sample: 'area' | 'outline' | 'solid' | 'dashed' | 'dot';
+}
+
+/** A chart in pixels. Every number is finite and within the chart. */
+export interface ChartLayout {
+  width: number;
+  height: number;
+  plot: Plot;
+  grid: Point[][];
+  axes: Point[][];
+  areas: { role: Role; outlined: boolean; polygons: Point[][] }[];
+  strokes: Stroke[];
+  dots: { role: Role; at: Point }[];
+  labels: PlacedLabel[];
+  /** The regions, and anything else whose name found no room in the plot. */
+  legend: LegendEntry[];
+}
+
+function makePlot({ low, high }: Frame, width: number, height: number, display: Display): Plot {
+  const [x, y] = [makeAxis(low[0], high[0], display), makeAxis(low[1], high[1], display)];
+  const box = {
+    left: Math.min(labelWidth(y.widest) + AXIS_GAP + 2, width / 2),
+    top: EDGE + 1.5 * LABEL_HEIGHT + 2,
+    right: width - RIGHT_MARGIN,
+    bottom: height - EDGE - 2 * LABEL_HEIGHT - AXIS_GAP - 2,
+  };
+  const toPixels = (point: Point): Point => [
+    box.left + ((point[0] - x.low) / (x.high - x.low)) * (box.right - box.left),
+    box.bottom - ((point[1] - y.low) / (y.high - y.low)) * (box.bottom - box.top),
+  ];
+  return { box, x, y, toPixels };
+}
+
+function gridOf({ box, x, y, toPixels }: Plot): Point[][] {
+  const uprights = x.ticks.map((tick) => toPixels([tick, y.low])[0]);
+  const levels = y.ticks.map((tick) => toPixels([x.low, tick])[1]);
+  return [
+    ...uprights.map((left) => [box.top, box.bottom].map((level): Point => [left, level])),
+    ...levels.map((level) => [box.left, box.right].map((left): Point => [left, level])),
+  ];
+}
+
+/** The axes, with a zigzag on one that does not reach 0, and the far sides of a box. */
+function axesOf({ box: { left, top, right, bottom }, x, y }: Plot, closedAt?: Box): Point[][] {
+  const zigzag = (isBroken: boolean): number[][] =>
+    isBroken ? [0, -4, 4, 0].map((swing, index) => [5 + 3 * index, swing]) : [];
+  const upright = zigzag(y.low > 0 || y.high < 0).map(([along, swing]): Point => [left + swing, bottom - along]);
+  const level = zigzag(x.low > 0).map(([along, swing]): Point => [left + along, bottom + swing]);
+  const axes: Point[][] = [[[left, top], ...upright.reverse(), [left, bottom], ...level, [right, bottom]]];
+  if (!closedAt) return axes;
+  const farSides: Point[] = [
+    [left, closedAt.top],
+    [closedAt.right, closedAt.top],
+    [closedAt.right, bottom],
+  ];
+  return [...axes, farSides];
+}
+
+function guidesOf({ box, toPixels }: Plot, { at, drops, role }: Marker): Stroke {
+  const point = toPixels(at);
+  const runs: Point[][] = [];
+  if (drops === 'both' || drops === 'x') runs.push([point, [point[0], box.bottom]]);
+  if (drops === 'both' || drops === 'y') runs.push([point, [box.left, point[1]]]);
+  return { role, style: 'guide', runs };
+}
+
+function titleAxes(board: LabelBoard, spec: ChartSpec, { x, y }: Plot, width: number, height: number): void {
+  const title = (name: string, unit: string, align: 'start' | 'end', level: number): void => {
+    const text = shortenedTo(name, width - 3 * EDGE - labelWidth(unit)) + unit;
+    const centre = align === 'start' ? EDGE + labelWidth(text) / 2 : width - EDGE - labelWidth(text) / 2;
+    board.put({
+      text,
+      role: 'reference',
+      quiet: false,
+      align,
+      box: boxAround([centre, level], labelWidth(text), LABEL_HEIGHT),
+    });
+  };
+  title(spec.yLabel, y.unit, 'start', EDGE + LABEL_HEIGHT / 2);
+  title(spec.xLabel, x.unit, 'end', height - EDGE - LABEL_HEIGHT / 2);
+}
+
+function boxWithin({ box, toPixels }: Plot, corner: Point): Box {
+  const [right, top] = toPixels(corner);
+  return { ...box, right: clamp(right, box.left, box.right), top: clamp(top, box.top, box.bottom) };
+}
+
+/** Lays a figure out. A `frame` other than its own holds the axes still while the figure changes. */
+export function layoutChart(spec: ChartSpec, width: number, display: Display, frame: Frame = spec): ChartLayout {
+  const height = Math.round(clamp(width * 0.82, 264, 440));
+  const plot = makePlot(frame, width, height, display);
+  const within = spec.boxed ? boxWithin(plot, spec.high) : plot.box;
+  const markers = spec.markers
+    .filter(({ at }) => holds(plot.box, plot.toPixels(at)))
+    .sort((one, other) => Number(other.role === 'answer') - Number(one.role === 'answer'));
+  const curves = spec.curves
+    .map((curve) => ({ ...curve, runs: trace(plot, curve.shape, within) }))
+    .filter(({ runs }) => runs.length > 0);
+  const spans = spec.spans.flatMap((span) => {
+    const traced = traceSpan(plot, span);
+    return traced ? [{ ...span, ...traced }] : [];
+  });
+  const strokes = [
+    ...markers.filter(({ drops }) => drops !== 'none').map((marker) => guidesOf(plot, marker)),
+    ...curves.map(({ role, dashed, runs }): Stroke => ({ role, runs, style: dashed ? 'dashed' : 'solid' })),
+    ...spans.map(({ role, strokes: runs }): Stroke => ({ role, runs, style: 'span' })),
+  ];
+  const dots = markers.map(({ at, role }) => ({ role, at: plot.toPixels(at) }));
+
+  const board = new LabelBoard({ left: 0, top: 0, right: width, bottom: height });
+  titleAxes(board, spec, plot, width, height);
+  labelAxis(board, plot, 'x', markers, width);
+  labelAxis(board, plot, 'y', markers, width);
+  for (const { at } of dots) board.reserve(boxAround(at, 1.5 * DOT_RADIUS, 1.5 * DOT_RADIUS));
+  for (const { runs, style } of strokes) for (const run of runs) board.avoid(run, style === 'guide' ? 1 : 4);
+
+  const legend = spec.regions.map(({ label, role, outlined }): LegendEntry => ({
+    label,
+    role,
+    sample: outlined ? 'outline' : 'area',
+  }));
+  const room = {
+    ...plot.box,
+    left: plot.box.left + 1,
+    right: spec.boxed ? plot.box.right : width - 2,
+    top: plot.box.top - 2,
+  };
+  const name = (entry: LegendEntry, spots: Spot[]): void => {
+    if (entry.label && !board.putAtBest(entry.label, entry.role, spots, room)) legend.push(entry);
+  };
+  for (const { label, role, spots } of spans) name({ label, role, sample: 'solid' }, spots);
+  for (const { label, role, at } of markers) name({ label, role, sample: 'dot' }, spotsAround(plot.toPixels(at)));
+  for (const { label, role, dashed, runs } of curves)
+    name({ label, role, sample: dashed ? 'dashed' : 'solid' }, spotsAlong(runs[0]));
+
+  return {
+    width,
+    height,
+    plot,
+    grid: gridOf(plot),
+    axes: axesOf(plot, spec.boxed ? within : undefined),
+    areas: spec.regions.map(({ role, outlined, polygons }) => ({
+      role,
+      outlined,
+      polygons: polygons.map((polygon) => clipPolygon(plot.box, polygon.map(plot.toPixels))),
+    })),
+    strokes,
+    // The answer is drawn last, on top of any point that it coincides with.
+    dots: dots.reverse(),
+    labels: board.labels,
+    legend,
+  };
+}

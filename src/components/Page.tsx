@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, line, size, space, surface, tints } from '../theme/tokens';
+import { Header, type HeaderProps } from './Header';
+import { Toasts } from './Toasts';
+import { Wash } from './Wash';
+
+interface PageProps extends HeaderProps {
+  /** The fixed action strip. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+const BACKDROP = [surface.page, surface.pageMiddle, surface.page] as const;
+
+/** A fixed header, the body, and an action strip, which stay above the keyboard. */
+export function Page({ actions, children, ...header }: PageProps): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+      <Wash colours={BACKDROP} towards="bottom right" />
+      <View style={styles.purpleDisc} />
+      <View style={styles.cyanDisc} />
+      <View style={styles.greenDisc} />
+      <Header {...header} />
+      <View style={styles.body}>
+        {children}
+        <Toasts />
+      </View>
+      {actions && (
+        <View style={styles.strip}>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const column = { width: '100%', maxWidth: size.content, alignSelf: 'center' } as const;
+
+function disc(diameter: number, backgroundColor: string, opacity: number): object {
+  return {
+    position: 'absolute',
+    width: diameter,
+    height: diameter,
+    borderRadius: corner.round,
+    backgroundColor,
+    opacity,
+  };
+}
+
+export const pageStyles = StyleSheet.create({
+  column,
+  content: { ...column, padding: space.md, gap: space.md },
+});
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: surface.page },
+  purpleDisc: { ...disc(280, tints.third.outline, 0.06), top: -40, right: -70 },
+  cyanDisc: { ...disc(160, tints.info.text, 0.04), top: '36%', left: -70 },
+  greenDisc: { ...disc(200, tints.action.text, 0.03), bottom: 30, left: -40 },
+  body: { flex: 1 },
+  strip: { borderTopWidth: 1, borderTopColor: line.faint, backgroundColor: surface.pageMiddle },
+  actions: {
+    ...column,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+});

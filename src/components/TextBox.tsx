@@ -1,0 +1,52 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { corner, face, ink, line, size, space, surface, tints } from '../theme/tokens';
+
+interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  isInvalid: boolean;
+}
+
+/** A text input whose outline is green with the focus, and red while it is invalid. */
+export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBoxProps): ReactElement {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <TextInput
+      selectTextOnFocus
+      autoComplete="off"
+      autoCorrect={false}
+      keyboardAppearance="dark"
+      placeholderTextColor={ink.faint}
+      selectionColor={tints.action.outline}
+      aria-invalid={isInvalid}
+      {...props}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[styles.box, style, isFocused && styles.focused, isInvalid && styles.invalid]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: size.input,
+    paddingHorizontal: space.md,
+    paddingVertical: 0,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: line.input,
+    backgroundColor: surface.page,
+    color: tints.action.text,
+    fontFamily: face.heavy,
+    fontSize: 20,
+  },
+  focused: { borderColor: tints.action.text, outlineColor: tints.action.text, outlineStyle: 'solid', outlineWidth: 1 },
+  invalid: { borderColor: tints.danger.text, outlineColor: tints.danger.text },
+});

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { useLocale } from '../hooks/useLocale';
+import { MAX_TITLE_LENGTH, titleFault } from '../storage/savedRecords';
+import { translate } from '../text/phrase';
+import { savingText as text } from '../text/strings/screens';
+import { face, ink, space, type } from '../theme/tokens';
+import { Button } from './Button';
+import { FieldError } from './FieldError';
+import { TextBox } from './TextBox';
+
+interface TitleAction {
+  label: string;
+  run: (title: string) => void;
+}
+
+interface TitleFormProps {
+  initial: string;
+  confirm: TitleAction;
+  alternative?: TitleAction;
+}
+
+/** The inside of a dialog that asks for a title. */
+export function TitleForm({ initial, confirm, alternative }: TitleFormProps): ReactElement {
+  const locale = useLocale();
+  const [title, setTitle] = useState(initial);
+  const fault = titleFault(title);
+  const message =
+    fault === 'blank' ? text.blankTitle[locale] : translate(text.longTitle, locale, { limit: MAX_TITLE_LENGTH });
+  return (
+    <>
+      <View style={styles.field}>
+        <Text style={type.label}>{text.title[locale]}</Text>
+        <TextBox
+          testID="title-input"
+          aria-label={text.title[locale]}
+          autoFocus
+          value={title}
+          onChangeText={setTitle}
+          onSubmitEditing={() => !fault && confirm.run(title)}
+          enterKeyHint="done"
+          isInvalid={fault !== undefined}
+          style={styles.input}
+        />
+        {fault && <FieldError testID="error-title" message={message} />}
+      </View>
+      <Button
+        testID="title-confirm"
+        label={confirm.label}
+        look="main"
+        disabled={!!fault}
+        onPress={() => confirm.run(title)}
+      />
+      {alternative && (
+        <Button
+          testID="title-copy"
+          label={alternative.label}
+          disabled={!!fault}
+          onPress={() => alternative.run(title)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs, marginVertical: space.sm },
+  input: { color: ink.main, fontFamily: face.bold, fontSize: 16 },
+});

@@ -1,0 +1,30 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { motion } from '../theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** Anything that can be tapped. A press springs it down and back, or only dims it where motion is reduced. */
+export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
+  const [rest] = useState(() => new Animated.Value(1));
+  const isStill = useReducedMotion();
+  const springTo = (toValue: number) => (): void =>
+    Animated.spring(rest, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
+  return (
+    <AnimatedPressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      onPressIn={springTo(isStill ? 0.7 : motion.pressedScale)}
+      onPressOut={springTo(1)}
+      style={[style, disabled ? { opacity: 0.4 } : isStill ? { opacity: rest } : { transform: [{ scale: rest }] }]}
+    />
+  );
+}

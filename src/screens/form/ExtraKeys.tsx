@@ -1,0 +1,93 @@
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Touchable } from '../../components/Touchable';
+import { useLocale } from '../../hooks/useLocale';
+import { isParam } from '../../solver';
+import { formText as text } from '../../text/strings/screens';
+import { corner, line, size, space, surface, tints, type } from '../../theme/tokens';
+import { useDraft, useSession } from './formSession';
+
+// In a browser, this keeps the focus and the keyboard on the field.
+const KEEP_FOCUS = { onMouseDown: (event: Event): void => event.preventDefault() };
+
+function toggleSign(typed: string): string {
+  return /^\s*[-−–]/.test(typed) ? typed.replace(/^\s*./, '') : `-${typed.replace(/^\s*\+/, '')}`;
+}
+
+/** The keys that a phone's decimal keypad lacks, as far as the field in use allows them. */
+export function ExtraKeys(): ReactElement | null {
+  const locale = useLocale();
+  const session = useSession();
+  const { key } = useStore(session.active);
+  const isShown = useDraft(({ reading }) => key !== undefined && reading.order.includes(key));
+  const isLast = useDraft(({ reading }) => reading.order[reading.order.length - 1] === key);
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', () => session.active.setState({ key: undefined }));
+    return () => hiding.remove();
+  }, [session]);
+  if (key === undefined || !isShown) return null;
+
+  const { model, draft } = session.drafts.getState();
+  const param = model
+    .form(draft.options)
+    .filter(isParam)
+    .find((candidate) => candidate.key === key);
+  const keys = [
+    { id: 'minus', sign: '−', label: text.minusKey, edit: toggleSign, isAllowed: param?.min === undefined },
+    { id: 'slash', sign: '/', label: text.slashKey, edit: (typed: string) => `${typed}/`, isAllowed: true },
+    {
+      id: 'percent',
+      sign: '%',
+      label: text.percentKey,
+      edit: (typed: string) => `${typed}%`,
+      isAllowed: param && param.kind !== 'number',
+    },
+  ].filter(({ isAllowed }) => isAllowed);
+  const press = (edit: (typed: string) => string): void => {
+    const state = session.drafts.getState();
+    state.type(key, edit(state.draft.texts[key] ?? ''));
+    session.focus(key);
+  };
+  const advance = (isLast ? text.done : text.next)[locale];
+  return (
+    <View style={styles.keys} {...KEEP_FOCUS}>
+      {keys.map(({ id, sign, label, edit }) => (
+        <Touchable
+          key={id}
+          testID={`key-${id}`}
+          aria-label={label[locale]}
+          onPress={() => press(edit)}
+          style={styles.key}
+        >
+          <Text style={type.title}>{sign}</Text>
+        </Touchable>
+      ))}
+      <Touchable
+        testID="key-next"
+        aria-label={advance}
+        onPress={() => session.focusAfter(key)}
+        style={[styles.key, styles.next]}
+      >
+        <Text style={styles.nextLabel}>{advance}</Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { width: '100%', flexDirection: 'row', gap: space.sm },
+  key: {
+    minWidth: 64,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.well,
+    borderWidth: 1,
+    borderColor: line.strong,
+    backgroundColor: surface.raised,
+  },
+  next: { marginLeft: 'auto', paddingHorizontal: space.md },
+  nextLabel: { ...type.strong, color: tints.info.text },
+});

@@ -1,0 +1,159 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Chips } from '../../components/Chips';
+import { FieldError } from '../../components/FieldError';
+import { PayoffLayout } from '../../components/PayoffLayout';
+import { Toggle } from '../../components/Toggle';
+import { useLocale } from '../../hooks/useLocale';
+import { MAX_STRATEGIES, MIN_STRATEGIES } from '../../solver';
+import { defaultName, indices, nameKey, payoffKey, SUM_KEY } from '../../state/draft';
+import { translate } from '../../text/phrase';
+import { formText as text } from '../../text/strings/screens';
+import { corner, face, line, PLAYER_TINTS, size, space, surface, type } from '../../theme/tokens';
+import { DraftInput } from './DraftInput';
+import { useDraft, useSession } from './formSession';
+import { NumberField } from './NumberField';
+
+const PLAYERS = [0, 1];
+const SIZES = indices(MAX_STRATEGIES + 1)
+  .slice(MIN_STRATEGIES)
+  .map((value) => ({ value, label: String(value) }));
+
+interface Spot {
+  key: string;
+  label: string;
+}
+
+/** The first error among some fields, and how each payoff that is not plain was read. */
+function SpotNotes({ spots }: { spots: Spot[] }): ReactElement {
+  const faulty = useDraft(({ reading }) => spots.find(({ key }) => key in reading.errors));
+  const error = useDraft(({ reading }) => faulty && reading.errors[faulty.key]);
+  const echoes = useDraft(({ reading, draft }) =>
+    spots
+      .flatMap(({ key }) => (reading.echoes[key] ? [`${draft.texts[key].trim()} ${reading.echoes[key]}`] : []))
+      .join('  ·  '),
+  );
+  return (
+    <>
+      {faulty && <FieldError testID={`error-${faulty.key}`} message={`${faulty.label}: ${error}`} />}
+      {echoes !== '' && <Text style={type.caption}>{echoes}</Text>}
+    </>
+  );
+}
+
+export function PayoffEditor(): ReactElement {
+  const locale = useLocale();
+  const rows = useDraft(({ draft }) => draft.rows);
+  const columns = useDraft(({ draft }) => draft.columns);
+  const isConstantSum = useDraft(({ draft }) => draft.isConstantSum);
+  const { change, draft } = useSession().drafts.getState();
+
+  const nameSpot = (player: number, strategy: number): Spot => ({
+    key: nameKey(player, strategy),
+    label: translate(text.strategyName, locale, { player: player + 1, number: strategy + 1 }),
+  });
+  const payoffSpot = (row: number, column: number, player: number): Spot => ({
+    key: payoffKey(row, column, player),
+    label: translate(text.payoffOf, locale, { player: player + 1, row: row + 1, column: column + 1 }),
+  });
+  const spotsOf = (row: number): Spot[] =>
+    row < 0
+      ? indices(columns).map((column) => nameSpot(1, column))
+      : [
+          nameSpot(0, row),
+          ...indices(columns).flatMap((column) => PLAYERS.map((player) => payoffSpot(row, column, player))),
+        ];
+
+  const renderName = (player: number, strategy: number): ReactElement => {
+    const { key, label } = nameSpot(player, strategy);
+    const name = defaultName({ ...draft, locale }, player, strategy);
+    const style = [styles.name, { color: PLAYER_TINTS[player].text }];
+    return (
+      <DraftInput fieldKey={key} testID={key} aria-label={label} defaultName={name} placeholder={name} style={style} />
+    );
+  };
+  const renderCell = (row: number, column: number): ReactElement => (
+    <View style={styles.cell}>
+      {PLAYERS.map((player) => {
+        const { key, label } = payoffSpot(row, column, player);
+        const style = [
+          styles.payoff,
+          { color: PLAYER_TINTS[player].text },
+          isConstantSum && player === 1 && styles.derived,
+        ];
+        return (
+          <DraftInput
+            key={key}
+            fieldKey={key}
+            testID={key}
+            aria-label={label}
+            placeholder={`u${'₁₂'[player]}`}
+            style={style}
+          />
+        );
+      })}
+    </View>
+  );
+
+  return (
+    <>
+      <Card>
+        <View style={styles.sizes}>
+          <View style={styles.size}>
+            <Chips
+              title={text.rows[locale]}
+              chips={SIZES}
+              selected={rows}
+              onSelect={(count) => change({ rows: count })}
+              testIDPrefix="rows"
+            />
+          </View>
+          <View style={styles.size}>
+            <Chips
+              title={text.columns[locale]}
+              chips={SIZES}
+              selected={columns}
+              onSelect={(count) => change({ columns: count })}
+              testIDPrefix="columns"
+            />
+          </View>
+        </View>
+        <Toggle
+          testID="constant-sum"
+          label={text.constantSum[locale]}
+          isOn={isConstantSum}
+          onChange={(isOn) => change({ isConstantSum: isOn })}
+        />
+        {isConstantSum && <NumberField fieldKey={SUM_KEY} title={text.sum} placeholder="0" />}
+      </Card>
+      <Card style={styles.grid}>
+        <Text style={styles.advice}>{text.cellOrder[locale]}</Text>
+        <PayoffLayout
+          {...{ rows, columns, renderName, renderCell }}
+          renderNotes={(row) => <SpotNotes spots={spotsOf(row)} />}
+        />
+      </Card>
+    </>
+  );
+}
+
+const input = {
+  width: '100%',
+  minHeight: size.target,
+  paddingHorizontal: 2,
+  borderRadius: corner.well,
+  textAlign: 'center',
+} as const;
+
+const styles = StyleSheet.create({
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },
+  size: { flexGrow: 1, minWidth: 152 },
+  grid: { paddingHorizontal: space.sm },
+  advice: { ...type.caption, paddingHorizontal: space.sm },
+  name: { ...input, borderColor: line.strong, backgroundColor: surface.raised, fontFamily: face.bold, fontSize: 13 },
+  cell: { gap: 2 },
+  payoff: { ...input, fontSize: 16 },
+  derived: { borderColor: line.faint, backgroundColor: surface.raised },
+});

@@ -1,0 +1,47 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ChartDrawing } from '../../chart/ChartDrawing';
+import { layoutChart } from '../../chart/layoutChart';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import type { ChartSpec } from '../../solver';
+import type { Display } from '../../text/locale';
+import { corner, space, surface } from '../../theme/tokens';
+import { Legend } from './Legend';
+
+interface ChartWellProps {
+  chart: ChartSpec;
+  /** The chart before a drag began. It sets the axes and the legend, so that nothing moves but the figure. */
+  settled: ChartSpec;
+  display: Display;
+}
+
+const CARD_INSET = 2 * (space.sm + 1);
+const NARROWEST = 240;
+
+export function ChartWell({ chart, settled, display }: ChartWellProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const available = useContentWidth() - CARD_INSET;
+  // Laying out a narrower chart and scaling it up makes its text follow the system's text size.
+  const width = Math.max(NARROWEST, Math.round(available / Math.max(1, fontScale)));
+  const settledLayout = useMemo(() => layoutChart(settled, width, display), [settled, width, display]);
+  const layout = chart === settled ? settledLayout : layoutChart(chart, width, display, settled);
+  return (
+    <>
+      <View
+        testID="chart"
+        accessible
+        role="img"
+        aria-label={chart.description}
+        style={[styles.well, { aspectRatio: width / layout.height }]}
+      >
+        <ChartDrawing layout={layout} />
+      </View>
+      <Legend entries={settledLayout.legend} caption={settled.caption} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: { width: '100%', borderRadius: corner.note, backgroundColor: surface.page },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { pageStyles } from '../../components/Page';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Inputs, ModelDef, Problem, Result } from '../../solver';
+import { useSettings } from '../../state/settings';
+import type { Display } from '../../text/locale';
+import { printValue } from '../../text/printNumber';
+import { space } from '../../theme/tokens';
+import { ChartWell } from './ChartWell';
+import { GameMatrix } from './GameMatrix';
+import { StatusNote } from './StatusNote';
+import { StepsCard } from './StepsCard';
+import { Tiles, type TileText } from './Tiles';
+import { useWhatIf, type Variation } from './useWhatIf';
+import { ValueTable } from './ValueTable';
+import { WhatIfPanel } from './WhatIfPanel';
+
+interface ResultBodyProps {
+  model: ModelDef;
+  original: Problem;
+  settled: Variation;
+  onSettle: (inputs: Inputs) => void;
+  display: Display;
+}
+
+/** The settled result's headline, with the values that `result` has for it. */
+function tilesOf(settled: Result, result: Result, display: Display): TileText[] {
+  return settled.headline.map(({ key, label }) => ({
+    label,
+    value: printValue(result.values.find((value) => value.key === key)?.value ?? '–', display),
+  }));
+}
+
+/** Whatever lies above the slider keeps its height during a drag, so the slider stays under the finger. */
+export function ResultBody(props: ResultBodyProps): ReactElement {
+  const { model, original, onSettle, display } = props;
+  const whatIf = useWhatIf(props.settled, onSettle, display);
+  const { result, problem } = whatIf.live;
+  const settled = whatIf.settled.result;
+  const showChart = useSettings((settings) => settings.showChart);
+  const chart = showChart ? settled.chart : undefined;
+  const fitted = tilesOf(settled, settled, display);
+  const isNoteStale = result.message !== settled.message;
+  useAnnouncement(
+    [settled.message, ...fitted.map(({ label, value }) => `${label}: ${value}.`)].filter(Boolean).join(' '),
+  );
+  return (
+    <ScrollView contentContainerStyle={pageStyles.content}>
+      {settled.message && (
+        <View style={isNoteStale && styles.stale}>
+          <StatusNote testID="message" status={settled.status} message={settled.message} />
+        </View>
+      )}
+      {fitted.length > 0 && <Tiles tiles={tilesOf(settled, result, display)} fitted={fitted} />}
+      {result.game && <GameMatrix game={result.game} payoffs={problem.payoffs!} />}
+      {(chart || model.hasWhatIf) && (
+        <Card style={styles.figure}>
+          {chart && <ChartWell chart={result.chart ?? chart} settled={chart} display={display} />}
+          {model.hasWhatIf && <WhatIfPanel model={model} original={original} whatIf={whatIf} />}
+        </Card>
+      )}
+      {isNoteStale && result.message && <StatusNote status={result.status} message={result.message} />}
+      {result.values.length > 0 && <ValueTable values={result.values} display={display} />}
+      {result.status !== 'invalid' && <StepsCard result={result} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stale: { opacity: 0 },
+  figure: { padding: space.sm },
+});

@@ -1,0 +1,110 @@
+import { type KeyboardEvent, type ReactElement, useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { clamp } from '../../chart/geometry';
+import { corner, line, size, surface, tints } from '../../theme/tokens';
+
+interface SliderProps {
+  label: string;
+  stops: number[];
+  value: number;
+  valueText: string;
+  onChange: (value: number) => void;
+  onDragChange: (isDragging: boolean) => void;
+}
+
+const THUMB = 28;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const KEY_MOVES: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 10,
+  PageDown: -10,
+  End: Infinity,
+  Home: -Infinity,
+};
+
+export function Slider({ label, stops, value, valueText, onChange, onDragChange }: SliderProps): ReactElement {
+  const track = useRef({ left: 0, width: 0 });
+  const last = stops.length - 1;
+  const index = stops.indexOf(value);
+  const share = `${last > 0 ? (100 * index) / last : 0}%` as const;
+  const moveTo = (wanted: number): void => {
+    const stop = stops[clamp(Math.round(wanted), 0, last)];
+    if (stop !== undefined && stop !== value) onChange(stop);
+  };
+  const follow = ({ nativeEvent }: GestureResponderEvent): void =>
+    moveTo((last * (nativeEvent.pageX - track.current.left - THUMB / 2)) / (track.current.width - THUMB));
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (!(event.key in KEY_MOVES)) return;
+    event.preventDefault();
+    moveTo(index + KEY_MOVES[event.key]);
+  };
+  return (
+    <View
+      testID="what-if"
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={index}
+      aria-valuetext={valueText}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => moveTo(index + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+      {...{ onKeyDown }}
+      onLayout={({ nativeEvent }) => (track.current.width = nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => {
+        track.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        onDragChange(true);
+        follow(event);
+        // On Android, true keeps the scroll view from taking the touch.
+        return true;
+      }}
+      onResponderMove={follow}
+      onResponderRelease={() => onDragChange(false)}
+      onResponderTerminate={() => onDragChange(false)}
+      style={styles.slider}
+    >
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: share }]} />
+        <View style={[styles.thumb, { left: share }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: {
+    height: size.target,
+    justifyContent: 'center',
+    borderRadius: corner.well,
+    cursor: 'pointer',
+    touchAction: 'none',
+    userSelect: 'none',
+  } as ViewStyle,
+  track: {
+    height: 8,
+    marginHorizontal: THUMB / 2,
+    borderRadius: corner.round,
+    backgroundColor: line.strong,
+    pointerEvents: 'none',
+  },
+  fill: { height: 8, borderRadius: corner.round, backgroundColor: tints.action.outline },
+  thumb: {
+    position: 'absolute',
+    top: 4 - THUMB / 2,
+    width: THUMB,
+    height: THUMB,
+    marginLeft: -THUMB / 2,
+    borderRadius: corner.round,
+    borderWidth: 3,
+    borderColor: surface.card,
+    backgroundColor: tints.action.text,
+  },
+});

@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import type { ResultValue } from '../../solver';
+import type { Display } from '../../text/locale';
+import { printAside, printValue } from '../../text/printNumber';
+import { resultText } from '../../text/strings/screens';
+import { line, space, type } from '../../theme/tokens';
+
+interface ValueTableProps {
+  values: ResultValue[];
+  display: Display;
+}
+
+interface ValueRowProps {
+  valueKey: string;
+  label: string;
+  value: number | string;
+  display: Display;
+  isFirst: boolean;
+}
+
+const LONG_WORDS = 16;
+
+const ValueRow = memo(function ValueRow({ valueKey, label, value, display, isFirst }: ValueRowProps): ReactElement {
+  const isLong = typeof value === 'string' && value.length > LONG_WORDS;
+  const aside = typeof value === 'number' ? printAside(value, display) : undefined;
+  return (
+    <View accessible style={[styles.row, !isFirst && styles.divided]}>
+      <Text style={styles.label}>{label}</Text>
+      {aside && <Text style={styles.aside}>{aside}</Text>}
+      <Text testID={`value-${valueKey}`} style={isLong ? styles.words : styles.value}>
+        {printValue(value, display)}
+      </Text>
+    </View>
+  );
+});
+
+export function ValueTable({ values, display }: ValueTableProps): ReactElement {
+  return (
+    <Card title={resultText.results[display.locale]} style={styles.card}>
+      {values.map(({ key, label, value }, index) => (
+        <ValueRow key={key} valueKey={key} label={label} value={value} display={display} isFirst={index === 0} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: space.sm },
+  row: {
+    minHeight: 40,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    paddingVertical: 10,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: line.faint },
+  label: { ...type.supporting, flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  aside: type.caption,
+  value: { ...type.number, maxWidth: '100%' },
+  words: { ...type.strong, width: '100%' },
+});

@@ -1,0 +1,25 @@
+import { inputFaults, type ModelDef, type ParamDef, type Problem, withDefaults } from '../../solver';
+import { isShare } from '../../text/readNumber';
+import { multiplesBetween, roundStep } from '../../text/roundSteps';
+
+const MOST_STOPS = 80;
+
+function rangeAround(value: number, { kind, min, integer }: ParamDef, others: number[]): [low: number, high: number] {
+  if (kind === 'probability') return [0, 1];
+  if (isShare(kind)) return [0, Math.max(0.5, 2 * value)];
+  if (integer) return [0, Math.max(20, 2 * value)];
+  // A zero gives no scale of its own, so it borrows the smallest one in the problem.
+  const scale = Math.abs(value) || 5 * Math.min(...others.map(Math.abs).filter(Boolean), 1e6);
+  return min === undefined ? [value - 2 * scale, value + 2 * scale] : [0, 2.5 * scale];
+}
+
+/** Round values around an input, with the input itself, that leave the problem valid. */
+export function sliderStops(model: ModelDef, problem: Problem, param: ParamDef, centre: number): number[] {
+  const options = withDefaults(model.options, problem.options);
+  const [low, high] = rangeAround(centre, param, Object.values(problem.inputs));
+  const step = Math.max(roundStep((high - low) / MOST_STOPS), param.integer ? 1 : 1e-9);
+  const candidates = new Set([...multiplesBetween(low, high, step), centre]);
+  return [...candidates]
+    .filter((stop) => inputFaults(model, { ...problem.inputs, [param.key]: stop }, options).length === 0)
+    .sort((one, other) => one - other);
+}

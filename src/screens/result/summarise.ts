@@ -1,0 +1,47 @@
+import { isParam, type ModelDef, withDefaults, write } from '../../solver';
+import { type Display, listSeparator } from '../../text/locale';
+import { printAside, printGiven, printValue } from '../../text/printNumber';
+import { resultText as text } from '../../text/strings/screens';
+import type { Variation } from './useWhatIf';
+
+function inputLines(model: ModelDef, { problem, result }: Variation, display: Display): string[] {
+  const { locale } = display;
+  const options = withDefaults(model.options, problem.options);
+  const fields = model.form(options).flatMap((item) => {
+    if (!isParam(item)) return [`${item.title[locale]}: ${write(item.choices[options[item.name]], display)}`];
+    const value = problem.inputs[item.key];
+    return value === undefined ? [] : [`${item.title[locale]}: ${item.symbol} = ${printGiven(value, locale)}`];
+  });
+  const [rowNames, columnNames] = result.game?.names ?? [];
+  const cells = (problem.payoffs ?? []).flatMap((row, rowIndex) =>
+    row.map((cell, column) => {
+      const payoffs = cell.map((payoff) => printGiven(payoff, locale)).join(listSeparator(locale));
+      return `${rowNames[rowIndex]} / ${columnNames[column]}: (${payoffs})`;
+    }),
+  );
+  return [...fields, ...cells];
+}
+
+/** The problem, its results and its steps as plain text. */
+export function summarise(model: ModelDef, variation: Variation, display: Display): string {
+  const { locale } = display;
+  const { message, values, steps } = variation.result;
+  const rows = values.map(({ label, value }) => {
+    const aside = typeof value === 'number' ? printAside(value, display) : undefined;
+    return `${label}: ${printValue(value, display)}${aside ? ` (${aside})` : ''}`;
+  });
+  const section = (heading: string, lines: string[]): string | undefined =>
+    lines.length > 0 ? [heading, ...lines].join('\n') : undefined;
+  return [
+    model.title[locale],
+    section(text.inputs[locale], inputLines(model, variation, display)),
+    message,
+    section(text.results[locale], rows),
+    section(
+      text.steps[locale],
+      steps.map((step, index) => `${index + 1}. ${step.replace(/\n/g, '\n   ')}`),
+    ),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,50 @@
+import type { ReactNode, RefCallback } from 'react';
+import type { FlatList, View } from 'react-native';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+
+import { DragController } from './dragController';
+import { guardTouches } from './guardTouches';
+import { ListGeometry, ROW_GAP } from './listGeometry';
+import { SwipeController } from './swipeController';
+
+export interface Keyed {
+  key: string;
+}
+
+export interface GestureListProps<Item extends Keyed> {
+  items: Item[];
+  rowHeight: number;
+  renderRow: (item: Item) => ReactNode;
+  renderActions: (item: Item, close: () => void) => ReactNode;
+  canMove: (item: Item) => boolean;
+  onMove: (from: number, to: number) => void;
+}
+
+/** Joins the two gestures to the list's latest props, so that neither is rebuilt by a render. */
+export class ListController<Item extends Keyed> {
+  readonly geometry = new ListGeometry();
+  readonly swipe = new SwipeController((y) => this.props.items[this.geometry.indexAt(y)]?.key);
+  readonly drag = new DragController(this.geometry, {
+    canMove: (index) => index in this.props.items && this.props.canMove(this.props.items[index]),
+    scrollTo: (offset) => this.list?.scrollToOffset({ offset, animated: false }),
+    onLift: this.swipe.close,
+    onMove: (from, to) => this.props.onMove(from, to),
+  });
+  readonly gesture: ComposedGesture = Gesture.Race(this.drag.gesture, this.swipe.gesture);
+  private list: FlatList<Item> | null = null;
+
+  constructor(private props: GestureListProps<Item>) {}
+
+  readonly attachList: RefCallback<FlatList<Item>> = (list) => void (this.list = list);
+  readonly attachSurface: RefCallback<View> = (surface) =>
+    guardTouches(surface, () => this.drag.state.getState().lift !== undefined);
+
+  follow(props: GestureListProps<Item>): void {
+    this.props = props;
+    this.geometry.update({ pitch: props.rowHeight + ROW_GAP, count: props.items.length });
+  }
+
+  renderActions(item: Item): ReactNode {
+    return this.props.renderActions(item, this.swipe.close);
+  }
+}

@@ -1,0 +1,50 @@
+import { Animated } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
+
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { motion } from '../../../theme/tokens';
+import { ACTIONS_WIDTH } from './listGeometry';
+
+const FLING_SECONDS = 0.1;
+
+/** Slides the row under a sideways swipe off its actions. One row is open at a time. */
+export class SwipeController {
+  readonly open = createStore<{ key?: string }>(() => ({}));
+  readonly offset = new Animated.Value(0);
+  private touchedAt = 0;
+  private restsAt = 0;
+
+  constructor(private readonly keyAt: (y: number) => string | undefined) {}
+
+  readonly gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-12, 12])
+    .failOffsetY([-12, 12])
+    .onBegin(({ y }) => (this.touchedAt = y))
+    .onStart(() => {
+      const key = this.keyAt(this.touchedAt);
+      if (key !== this.open.getState().key) this.restsAt = 0;
+      this.offset.setValue(this.restsAt);
+      this.open.setState({ key });
+    })
+    .onUpdate(({ translationX }) =>
+      this.offset.setValue(Math.max(-ACTIONS_WIDTH, Math.min(0, this.restsAt + translationX))),
+    )
+    .onEnd(({ translationX, velocityX }) => {
+      const heading = this.restsAt + translationX + velocityX * FLING_SECONDS;
+      this.slideTo(heading < (this.restsAt === 0 ? -ACTIONS_WIDTH / 4 : -ACTIONS_WIDTH * 0.75) ? -ACTIONS_WIDTH : 0);
+    });
+
+  readonly close = (): void => {
+    if (this.open.getState().key !== undefined) this.slideTo(0);
+  };
+
+  private slideTo(toValue: number): void {
+    this.restsAt = toValue;
+    const duration = useReducedMotion.getState() ? 0 : motion.quick;
+    Animated.timing(this.offset, { toValue, duration, useNativeDriver: false }).start(({ finished }) => {
+      if (finished && toValue === 0) this.open.setState({ key: undefined });
+    });
+  }
+}

@@ -1,0 +1,85 @@
+import Constants from 'expo-constants';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, Text } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chips } from '../../components/Chips';
+import { Dialog } from '../../components/Dialog';
+import { Page, pageStyles } from '../../components/Page';
+import { Toggle } from '../../components/Toggle';
+import { useSaved } from '../../state/saved';
+import { useSettings } from '../../state/settings';
+import { LANGUAGE_NAMES, LOCALES } from '../../text/locale';
+import { translate } from '../../text/phrase';
+import { settingsText as text } from '../../text/strings/screens';
+import { shellText } from '../../text/strings/shell';
+import { tints, type } from '../../theme/tokens';
+import { DecimalsStepper } from './DecimalsStepper';
+
+const LANGUAGES = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export function SettingsScreen(): ReactElement {
+  const { locale, showChart, change } = useSettings();
+  const [isConfirming, setConfirming] = useState(false);
+  const deleteAll = (): void => {
+    setConfirming(false);
+    void useSaved.getState().removeAll();
+  };
+  const { name, version = '' } = Constants.expoConfig!;
+  return (
+    <Page context={shellText.appName[locale]} title={shellText.settingsTab[locale]}>
+      <ScrollView contentContainerStyle={pageStyles.content}>
+        <Card title={text.display[locale]}>
+          <DecimalsStepper />
+          <Toggle
+            testID="show-chart"
+            label={text.showChart[locale]}
+            isOn={showChart}
+            onChange={(isOn) => change({ showChart: isOn })}
+          />
+        </Card>
+        <Card title={text.language[locale]}>
+          <Chips
+            title={text.language[locale]}
+            showsTitle={false}
+            chips={LANGUAGES}
+            selected={locale}
+            onSelect={(chosen) => change({ locale: chosen })}
+            testIDPrefix="locale"
+          />
+        </Card>
+        <Card title={text.data[locale]}>
+          <Button
+            testID="delete-all"
+            look="destructive"
+            icon="delete"
+            label={text.deleteAll[locale]}
+            onPress={() => setConfirming(true)}
+          />
+        </Card>
+        <Card title={text.privacy[locale]} tint={tints.action}>
+          <Text style={type.body}>{text.privacyStatement[locale]}</Text>
+        </Card>
+        <Card title={text.about[locale]}>
+          <Text testID="about" style={type.strong}>{`${name} · ${translate(text.version, locale, { version })}`}</Text>
+          <Text style={type.supporting}>{text.aboutText[locale]}</Text>
+        </Card>
+      </ScrollView>
+      {isConfirming && (
+        <Dialog
+          title={text.deleteAll[locale]}
+          explanation={text.deleteAllWarning[locale]}
+          onClose={() => setConfirming(false)}
+        >
+          <Button
+            testID="delete-all-confirm"
+            look="destructive"
+            label={text.confirmDeleteAll[locale]}
+            onPress={deleteAll}
+          />
+        </Dialog>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useLocale } from '../../hooks/useLocale';
+import { type ModelId, modelIndex, topicNames } from '../../text/strings/modelIndex';
+import { line, size, space, type } from '../../theme/tokens';
+
+interface ModelRowProps {
+  id: ModelId;
+  showsTopic?: boolean;
+  isFirst?: boolean;
+  onOpen: (id: ModelId) => void;
+}
+
+export function ModelRow({ id, showsTopic, isFirst, onOpen }: ModelRowProps): ReactElement {
+  const locale = useLocale();
+  const { name, topic } = modelIndex[id];
+  return (
+    <Touchable
+      testID={`model-${id}`}
+      aria-label={name[locale]}
+      onPress={() => onOpen(id)}
+      style={[styles.row, !isFirst && styles.divided]}
+    >
+      <View style={styles.words}>
+        <Text style={type.strong}>{name[locale]}</Text>
+        {showsTopic && <Text style={type.caption}>{topicNames[topic][locale]}</Text>}
+      </View>
+      <Icon meaning="forward" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: line.faint },
+  words: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import type { KeyValueStore } from '../storage/keyValueStore';
+import { serially } from '../storage/serially';
+import { readSettingsFile, type Settings, settingsFrom, writeSettingsFile } from '../storage/settingsFile';
+import type { Locale } from '../text/locale';
+import { shellText } from '../text/strings/shell';
+import { showFailure, showWriteFailure } from './toasts';
+
+export interface SettingsState extends Settings {
+  isLoaded: boolean;
+  load: () => Promise<void>;
+  change: (settings: Partial<Settings>) => Promise<void>;
+}
+
+export function createSettingsStore(
+  store: KeyValueStore,
+  deviceLocale: Locale,
+): UseBoundStore<StoreApi<SettingsState>> {
+  const inTurn = serially();
+  // Only what the student changed is merged into storage, so a failed read never costs the other settings.
+  let unwritten: Partial<Settings> = {};
+
+  return create<SettingsState>((set) => {
+    async function read(): Promise<void> {
+      const file = await readSettingsFile(store);
+      set({ ...settingsFrom(file.fields, deviceLocale), ...unwritten });
+      if (file.isCorrupt) showFailure(shellText.settingsUnreadable);
+      if (file.isNewer) showFailure(shellText.newerData);
+    }
+
+    async function write(): Promise<void> {
+      const file = await readSettingsFile(store);
+      if (file.isNewer) return showFailure(shellText.newerData);
+      const written = unwritten;
+      const settings = { ...settingsFrom(file.fields, deviceLocale), ...written };
+      set(settings);
+      await writeSettingsFile(store, file, settings);
+      if (unwritten === written) unwritten = {};
+    }
+
+    const flush = (): Promise<void> => inTurn(write).catch(() => showWriteFailure(flush));
+
+    return {
+      ...settingsFrom({}, deviceLocale),
+      isLoaded: false,
+      async load() {
+        await inTurn(read).catch(() => showFailure(shellText.settingsUnreadable));
+        set({ isLoaded: true });
+      },
+      change(settings) {
+        unwritten = { ...unwritten, ...settings };
+        set(settings);
+        return flush();
+      },
+    };
+  });
+}

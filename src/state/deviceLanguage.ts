@@ -1,0 +1,3 @@
+export function deviceLanguage(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().locale;
+}

@@ -1,0 +1,41 @@
+import { DEFAULT_DECIMALS, type Display, isDecimalsSetting, type Locale, LOCALES } from '../text/locale';
+import { type KeyValueStore, parseJson } from './keyValueStore';
+
+const SETTINGS_KEY = 'settings';
+const SCHEMA_VERSION = 1;
+
+export interface Settings extends Display {
+  showChart: boolean;
+}
+
+export interface SettingsFile {
+  /** As stored, with any fields that this version does not know. */
+  fields: Record<string, unknown>;
+  isCorrupt: boolean;
+  /** A later release wrote the storage, so this one must not. */
+  isNewer: boolean;
+}
+
+export async function readSettingsFile(store: KeyValueStore): Promise<SettingsFile> {
+  const parsed = parseJson((await store.get(SETTINGS_KEY)) ?? '{}');
+  const isCorrupt = typeof parsed !== 'object' || parsed === null || Array.isArray(parsed);
+  const fields = isCorrupt ? {} : (parsed as Record<string, unknown>);
+  return {
+    fields,
+    isCorrupt,
+    isNewer: typeof fields.schemaVersion === 'number' && fields.schemaVersion > SCHEMA_VERSION,
+  };
+}
+
+/** Each setting that is missing or out of range takes its default. */
+export function settingsFrom({ decimals, locale, showChart }: SettingsFile['fields'], deviceLocale: Locale): Settings {
+  return {
+    decimals: isDecimalsSetting(decimals) ? decimals : DEFAULT_DECIMALS,
+    locale: LOCALES.find((known) => known === locale) ?? deviceLocale,
+    showChart: showChart !== false,
+  };
+}
+
+export function writeSettingsFile(store: KeyValueStore, { fields }: SettingsFile, settings: Settings): Promise<void> {
+  return store.set(SETTINGS_KEY, JSON.stringify({ ...fields, ...settings, schemaVersion: SCHEMA_VERSION }));
+}
