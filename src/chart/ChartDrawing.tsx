@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import type { ReactElement } from 'react';
 
 import type { Point } from '../solver';
 import { face, ink, line, surface } from '../theme/tokens';
+import { cornersOf } from './geometry';
 import { type ChartLayout, DOT_RADIUS } from './layoutChart';
 import { areaOpacity, ROLE_COLOURS } from './roleColours';
+import { Circle, Path, Svg, Text } from './shapes';
 import { LABEL_SIZE } from './textWidth';
 
 interface ChartDrawingProps {
@@ -21,10 +22,6 @@ const STROKE_STYLES = {
 // From a label's bottom edge up to its baseline. Native SVG text has no dependable vertical alignment of its own.
 const BASELINE = 2.7;
 
-// Their props are all plain values, so a slider redraws only what moved.
-const StillPath = memo(Path);
-const StillText = memo(Text);
-
 function tenths(value: number): number {
   return Math.round(value * 10) / 10;
 }
@@ -38,11 +35,12 @@ function pathData(runs: Point[][], ending = ''): string {
 
 export function ChartDrawing({ layout }: ChartDrawingProps): ReactElement {
   const { width, height, grid, axes, areas, strokes, dots, labels } = layout;
+  const plates = labels.filter(({ isBacked }) => isBacked).map(({ box }) => cornersOf(box));
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-      <StillPath d={pathData(grid)} stroke={line.faint} fill="none" />
+      <Path d={pathData(grid)} stroke={line.faint} fill="none" />
       {areas.map(({ role, outlined, polygons }, index) => (
-        <StillPath
+        <Path
           key={index}
           d={pathData(polygons, 'Z')}
           fill={ROLE_COLOURS[role]}
@@ -50,9 +48,9 @@ export function ChartDrawing({ layout }: ChartDrawingProps): ReactElement {
           stroke={outlined ? ROLE_COLOURS[role] : 'none'}
         />
       ))}
-      <StillPath d={pathData(axes)} stroke={ink.supporting} fill="none" />
+      <Path d={pathData(axes)} stroke={ink.supporting} fill="none" />
       {strokes.map(({ role, style, runs }, index) => (
-        <StillPath
+        <Path
           key={index}
           d={pathData(runs)}
           stroke={ROLE_COLOURS[role]}
@@ -61,6 +59,7 @@ export function ChartDrawing({ layout }: ChartDrawingProps): ReactElement {
           {...STROKE_STYLES[style]}
         />
       ))}
+      <Path d={pathData(plates, 'Z')} fill={surface.page} fillOpacity={0.72} />
       {dots.map(({ role, at }, index) => (
         <Circle
           key={index}
@@ -72,7 +71,7 @@ export function ChartDrawing({ layout }: ChartDrawingProps): ReactElement {
         />
       ))}
       {labels.map(({ text, box, role, quiet, align }, index) => (
-        <StillText
+        <Text
           key={index}
           x={tenths({ start: box.left, middle: (box.left + box.right) / 2, end: box.right }[align])}
           y={tenths(box.bottom - BASELINE)}
@@ -82,7 +81,7 @@ export function ChartDrawing({ layout }: ChartDrawingProps): ReactElement {
           fontSize={LABEL_SIZE}
         >
           {text}
-        </StillText>
+        </Text>
       ))}
     </Svg>
   );

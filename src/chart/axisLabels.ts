@@ -4,7 +4,7 @@ import { type LabelBoard, labelWidth } from './labelBoard';
 import { LABEL_HEIGHT } from './textWidth';
 import type { Plot } from './trace';
 
-export const AXIS_GAP = 4;
+export const AXIS_GAP = 6;
 
 interface AxisMark {
   text: string;

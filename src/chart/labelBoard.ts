@@ -1,5 +1,5 @@
 import type { Point, Role } from '../solver';
-import { type Box, boxAround, crosses, distance, encloses, overlaps } from './geometry';
+import { type Box, boxAround, clamp, crosses, distance, encloses, overlaps } from './geometry';
 import { LABEL_HEIGHT, textWidth } from './textWidth';
 
 export interface PlacedLabel {
@@ -9,6 +9,8 @@ export interface PlacedLabel {
   /** Tick numbers are quiet; names and values are bold. */
   quiet: boolean;
   align: 'start' | 'middle' | 'end';
+  /** It lies on a line, and needs a dark plate to stay readable. */
+  isBacked?: boolean;
 }
 
 /** A spot beside something: the label goes `gap` away from `at`, in the direction `towards`. */
@@ -25,7 +27,9 @@ interface Obstacle {
 }
 
 const SIDE_PADDING = 2;
-const SHARES_ALONG = [0.9, 0.97, 0.8, 0.7, 0.1, 0.2, 0.6, 0.3, 0.5, 0.4, 0.03];
+const SHARES_ALONG = [
+  0.9, 0.97, 0.8, 0.7, 0.1, 0.2, 0.6, 0.3, 0.5, 0.4, 0.03, 0.85, 0.75, 0.15, 0.65, 0.25, 0.55, 0.35, 0.45,
+];
 const COMPASS: Point[] = [
   [0.8, -0.6],
   [0, -1],
@@ -61,11 +65,15 @@ export function spotsAlong(path: Point[]): Spot[] {
   });
 }
 
-/** The box whose nearest corner, or nearest side, is at the spot. */
-function boxAt({ at, towards: [dx, dy], gap }: Spot, width: number): Box {
+/** The box whose nearest corner or side is at the spot, slid sideways if it would stick out. */
+function boxAt({ at, towards: [dx, dy], gap }: Spot, width: number, within: Box): Box {
   const lean = (part: number): number => (Math.abs(part) < 0.05 ? 0 : Math.sign(part));
-  const centre: Point = [at[0] + dx * gap + (lean(dx) * width) / 2, at[1] + dy * gap + (lean(dy) * LABEL_HEIGHT) / 2];
-  return boxAround(centre, width, LABEL_HEIGHT);
+  const x = clamp(
+    at[0] + dx * gap + (lean(dx) * width) / 2,
+    within.left + width / 2 + 0.1,
+    within.right - width / 2 - 0.1,
+  );
+  return boxAround([x, at[1] + dy * gap + (lean(dy) * LABEL_HEIGHT) / 2], width, LABEL_HEIGHT);
 }
 
 /** Places labels one by one, so that none overlaps another or leaves the chart. */
@@ -102,12 +110,14 @@ export class LabelBoard {
     let best: Box | undefined;
     let leastCost = Infinity;
     for (const spot of spots) {
-      const box = boxAt(spot, width);
+      const box = boxAt(spot, width, within);
       if (!this.isFree(box, within)) continue;
       const cost = this.obstacles.reduce((sum, { path, weight }) => (crosses(box, path) ? sum + weight : sum), 0);
       if (cost < leastCost) [best, leastCost] = [box, cost];
       if (cost === 0) break;
     }
-    return best !== undefined && this.put({ text, role, box: best, quiet: false, align: 'middle' });
+    return (
+      best !== undefined && this.put({ text, role, box: best, quiet: false, align: 'middle', isBacked: leastCost > 0 })
+    );
   }
 }

@@ -1,8 +1,8 @@
-import type { ChartSpec, Marker, Point, Role } from '../solver';
+import { type ChartSpec, isTie, type Marker, type Point, type Role } from '../solver';
 import type { Display } from '../text/locale';
 import { makeAxis } from './axis';
 import { AXIS_GAP, labelAxis } from './axisLabels';
-import { type Box, boxAround, clamp, clipPolygon, holds } from './geometry';
+import { type Box, boxAround, clamp, clipPolygon, distance, holds } from './geometry';
 import { LabelBoard, labelWidth, type PlacedLabel, type Spot, spotsAlong, spotsAround } from './labelBoard';
 import { traceSpan } from './spans';
 import { LABEL_HEIGHT, shortenedTo } from './textWidth';
@@ -106,6 +106,17 @@ function titleAxes(board: LabelBoard, spec: ChartSpec, { x, y }: Plot, width: nu
   title(spec.xLabel, x.unit, 'end', height - EDGE - LABEL_HEIGHT / 2);
 }
 
+/** Named markers, with those that coincide joined as "A = B". */
+function namedPoints(markers: Marker[]): Marker[] {
+  const points: Marker[] = [];
+  for (const marker of markers.filter(({ label }) => label)) {
+    const twin = points.find(({ at }) => at.every((value, axis) => isTie(value, marker.at[axis])));
+    if (twin) twin.label += ` = ${marker.label}`;
+    else points.push({ ...marker });
+  }
+  return points;
+}
+
 function boxWithin({ box, toPixels }: Plot, corner: Point): Box {
   const [right, top] = toPixels(corner);
   return { ...box, right: clamp(right, box.left, box.right), top: clamp(top, box.top, box.bottom) };
@@ -121,7 +132,7 @@ export function layoutChart(spec: ChartSpec, width: number, display: Display, fr
     .sort((one, other) => Number(other.role === 'answer') - Number(one.role === 'answer'));
   const curves = spec.curves
     .map((curve) => ({ ...curve, runs: trace(plot, curve.shape, within) }))
-    .filter(({ runs }) => runs.length > 0);
+    .filter(({ runs }) => runs.some((run) => run.some((point) => distance(point, run[0]) > 1)));
   const spans = spec.spans.flatMap((span) => {
     const traced = traceSpan(plot, span);
     return traced ? [{ ...span, ...traced }] : [];
@@ -140,6 +151,16 @@ export function layoutChart(spec: ChartSpec, width: number, display: Display, fr
   for (const { at } of dots) board.reserve(boxAround(at, 1.5 * DOT_RADIUS, 1.5 * DOT_RADIUS));
   for (const { runs, style } of strokes) for (const run of runs) board.avoid(run, style === 'guide' ? 1 : 4);
 
+  const areas = spec.regions.map(({ role, outlined, polygons }) => ({
+    role,
+    outlined,
+    polygons: polygons.map((polygon) => clipPolygon(plot.box, polygon.map(plot.toPixels))),
+  }));
+  // A loss is small enough for a label to hide it.
+  for (const outline of areas.flatMap(({ role, polygons }) => (role === 'loss' ? polygons : []))) {
+    board.avoid([...outline, ...outline.slice(0, 1)], 3);
+  }
+
   const legend = spec.regions.map(({ label, role, outlined }): LegendEntry => ({
     label,
     role,
@@ -155,7 +176,8 @@ export function layoutChart(spec: ChartSpec, width: number, display: Display, fr
     if (entry.label && !board.putAtBest(entry.label, entry.role, spots, room)) legend.push(entry);
   };
   for (const { label, role, spots } of spans) name({ label, role, sample: 'solid' }, spots);
-  for (const { label, role, at } of markers) name({ label, role, sample: 'dot' }, spotsAround(plot.toPixels(at)));
+  for (const { label, role, at } of namedPoints(markers))
+    name({ label, role, sample: 'dot' }, spotsAround(plot.toPixels(at)));
   for (const { label, role, dashed, runs } of curves)
     name({ label, role, sample: dashed ? 'dashed' : 'solid' }, spotsAlong(runs[0]));
 
@@ -165,11 +187,7 @@ export function layoutChart(spec: ChartSpec, width: number, display: Display, fr
     plot,
     grid: gridOf(plot),
     axes: axesOf(plot, spec.boxed ? within : undefined),
-    areas: spec.regions.map(({ role, outlined, polygons }) => ({
-      role,
-      outlined,
-      polygons: polygons.map((polygon) => clipPolygon(plot.box, polygon.map(plot.toPixels))),
-    })),
+    areas,
     strokes,
     // The answer is drawn last, on top of any point that it coincides with.
     dots: dots.reverse(),

@@ -1,4 +1,5 @@
 export { catalogue, findModel } from './catalogue';
+export { isTie } from './compare';
 export type { ChartSpec, Curve, Marker, Point, Region, Role, Shape, Span } from './figure/chartSpec';
 export { type Example, isParam, type ModelDef, type OptionDef, type ParamDef, withDefaults } from './model';
 export { isSolvable, solve } from './solve';

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartDrawing } from '../../chart/ChartDrawing';
@@ -19,13 +19,16 @@ interface ChartWellProps {
 const CARD_INSET = 2 * (space.sm + 1);
 const NARROWEST = 240;
 
-export function ChartWell({ chart, settled, display }: ChartWellProps): ReactElement {
+export const ChartWell = memo(function ChartWell({ chart, settled, display }: ChartWellProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const available = useContentWidth() - CARD_INSET;
   // Laying out a narrower chart and scaling it up makes its text follow the system's text size.
   const width = Math.max(NARROWEST, Math.round(available / Math.max(1, fontScale)));
   const settledLayout = useMemo(() => layoutChart(settled, width, display), [settled, width, display]);
-  const layout = chart === settled ? settledLayout : layoutChart(chart, width, display, settled);
+  const layout = useMemo(
+    () => (chart === settled ? settledLayout : layoutChart(chart, width, display, settled)),
+    [chart, settled, settledLayout, width, display],
+  );
   return (
     <>
       <View
@@ -40,7 +43,7 @@ export function ChartWell({ chart, settled, display }: ChartWellProps): ReactEle
       <Legend entries={settledLayout.legend} caption={settled.caption} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   well: { width: '100%', borderRadius: corner.note, backgroundColor: surface.page },

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useDeferredValue } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { pageStyles } from '../../components/Page';
@@ -34,12 +34,23 @@ function tilesOf(settled: Result, result: Result, display: Display): TileText[] 
   }));
 }
 
+const Details = memo(function Details({ result, display }: { result: Result; display: Display }): ReactElement {
+  return (
+    <>
+      {result.values.length > 0 && <ValueTable values={result.values} display={display} />}
+      {result.status !== 'invalid' && <StepsCard result={result} />}
+    </>
+  );
+});
+
 /** Whatever lies above the slider keeps its height during a drag, so the slider stays under the finger. */
 export function ResultBody(props: ResultBodyProps): ReactElement {
   const { model, original, onSettle, display } = props;
   const whatIf = useWhatIf(props.settled, onSettle, display);
   const { result, problem } = whatIf.live;
   const settled = whatIf.settled.result;
+  // The table and the steps lie below the fold, so they never hold up the first paint or a frame of the chart.
+  const trailing = useDeferredValue<Result | null>(result, null);
   const showChart = useSettings((settings) => settings.showChart);
   const chart = showChart ? settled.chart : undefined;
   const fitted = tilesOf(settled, settled, display);
@@ -48,7 +59,11 @@ export function ResultBody(props: ResultBodyProps): ReactElement {
     [settled.message, ...fitted.map(({ label, value }) => `${label}: ${value}.`)].filter(Boolean).join(' '),
   );
   return (
-    <ScrollView contentContainerStyle={pageStyles.content}>
+    // iOS would give a drag that strays up or down to the scroll view.
+    <ScrollView
+      scrollEnabled={!(whatIf.isDragging && Platform.OS === 'ios')}
+      contentContainerStyle={pageStyles.content}
+    >
       {settled.message && (
         <View style={isNoteStale && styles.stale}>
           <StatusNote testID="message" status={settled.status} message={settled.message} />
@@ -59,12 +74,11 @@ export function ResultBody(props: ResultBodyProps): ReactElement {
       {(chart || model.hasWhatIf) && (
         <Card style={styles.figure}>
           {chart && <ChartWell chart={result.chart ?? chart} settled={chart} display={display} />}
-          {model.hasWhatIf && <WhatIfPanel model={model} original={original} whatIf={whatIf} />}
+          {model.hasWhatIf && trailing && <WhatIfPanel model={model} original={original} whatIf={whatIf} />}
         </Card>
       )}
       {isNoteStale && result.message && <StatusNote status={result.status} message={result.message} />}
-      {result.values.length > 0 && <ValueTable values={result.values} display={display} />}
-      {result.status !== 'invalid' && <StepsCard result={result} />}
+      {trailing && <Details result={trailing} display={display} />}
     </ScrollView>
   );
 }

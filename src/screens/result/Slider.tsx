@@ -3,6 +3,7 @@ import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 're
 
 import { clamp } from '../../chart/geometry';
 import { corner, line, size, surface, tints } from '../../theme/tokens';
+import { claimTouches } from './claimTouches';
 
 interface SliderProps {
   label: string;
@@ -44,6 +45,7 @@ export function Slider({ label, stops, value, valueText, onChange, onDragChange 
   };
   return (
     <View
+      ref={claimTouches}
       testID="what-if"
       accessible
       role="slider"

@@ -37,7 +37,7 @@ const StepView = memo(function StepView({ number, reason, formulas }: StepViewPr
   );
 });
 
-export const StepsCard = memo(function StepsCard({ result }: StepsCardProps): ReactElement {
+export function StepsCard({ result }: StepsCardProps): ReactElement {
   const title = resultText.steps[useLocale()];
   const columns = Math.floor((useContentWidth() - PADDING_AROUND_FORMULA) / MONO_WIDTH);
   const [isOpen, setOpen] = useState(false);
@@ -67,7 +67,7 @@ export const StepsCard = memo(function StepsCard({ result }: StepsCardProps): Re
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xs },

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { type Inputs, type Problem, type Result, solve } from '../../solver';
 import type { Display } from '../../text/locale';
@@ -14,6 +14,7 @@ export interface WhatIf {
   live: Variation;
   /** The same, except that it waits for a drag to end. */
   settled: Variation;
+  isDragging: boolean;
   setInput: (key: string, value: number) => void;
   setDragging: (isDragging: boolean) => void;
   settle: (inputs: Inputs) => void;
@@ -29,9 +30,14 @@ export function useWhatIf(settled: Variation, settle: (inputs: Inputs) => void, 
   const [dragged, setDragged] = useState<Inputs>();
   // A release can follow a move before that move has rendered.
   const drag = useRef<Inputs>(undefined);
+  const live = useMemo(
+    () => (dragged && dragged !== settled.problem.inputs ? vary(settled.problem, dragged, display) : settled),
+    [dragged, settled, display],
+  );
   return {
-    live: dragged ? vary(settled.problem, dragged, display) : settled,
+    live,
     settled,
+    isDragging: dragged !== undefined,
     settle,
     setInput(key, value) {
       const inputs = { ...settled.problem.inputs, [key]: value };
@@ -41,7 +47,7 @@ export function useWhatIf(settled: Variation, settle: (inputs: Inputs) => void, 
     setDragging(isDragging) {
       if (!isDragging && drag.current) settle(drag.current);
       drag.current = isDragging ? settled.problem.inputs : undefined;
-      setDragged(undefined);
+      setDragged(drag.current);
     },
   };
 }

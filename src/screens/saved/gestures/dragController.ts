@@ -1,4 +1,4 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGestureHandlerEventPayload as PanEvent } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
@@ -35,25 +35,26 @@ export class DragController {
     private readonly host: DragHost,
   ) {}
 
+  // Bound methods, as in SwipeController.
   readonly gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart(({ y }) => this.lift(y))
-    .onUpdate(({ y }) => this.carry(y))
-    .onEnd((_, isCompleted) => this.drop(isCompleted));
+    .onStart(this.lift.bind(this))
+    .onUpdate(this.carry.bind(this))
+    .onEnd(this.drop.bind(this));
 
-  private lift(y: number): void {
+  private lift({ y }: PanEvent): void {
     const from = this.geometry.indexAt(y);
     if (!this.host.canMove(from)) return;
     this.host.onLift();
     this.liftedAt = y;
     this.grip = y - this.geometry.topOf(from);
     this.state.setState({ lift: { from, to: from } });
-    this.carry(y);
+    this.carry({ y });
     this.scrollNearEdges(Date.now());
   }
 
-  private carry(y: number): void {
+  private carry({ y }: { y: number }): void {
     const { lift } = this.state.getState();
     if (!lift) return;
     const { pitch, count } = this.geometry;
@@ -76,13 +77,13 @@ export class DragController {
         const step = Math.max(-1, Math.min(1, depth / EDGE_ZONE)) * MAX_PIXELS_PER_MS * Math.min(now - since, 50);
         this.geometry.update({ scrollTop: Math.max(0, Math.min(maxScroll, scrollTop + step)) });
         this.host.scrollTo(this.geometry.scrollTop);
-        this.carry(this.fingerY);
+        this.carry({ y: this.fingerY });
       }
       this.scrollNearEdges(now);
     });
   }
 
-  private drop(isCompleted: boolean): void {
+  private drop(_: PanEvent, isCompleted: boolean): void {
     const { lift } = this.state.getState();
     this.state.setState({ lift: undefined });
     if (isCompleted && lift && lift.to !== lift.from) this.host.onMove(lift.from, lift.to);

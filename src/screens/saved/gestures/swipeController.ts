@@ -1,5 +1,5 @@
 import { Animated } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGestureHandlerEventPayload as PanEvent } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
 
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
@@ -17,28 +17,40 @@ export class SwipeController {
 
   constructor(private readonly keyAt: (y: number) => string | undefined) {}
 
+  // Bound methods, because the worklets plugin would turn inline callbacks into worklets, which have no `this`.
   readonly gesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-12, 12])
     .failOffsetY([-12, 12])
-    .onBegin(({ y }) => (this.touchedAt = y))
-    .onStart(() => {
-      const key = this.keyAt(this.touchedAt);
-      if (key !== this.open.getState().key) this.restsAt = 0;
-      this.offset.setValue(this.restsAt);
-      this.open.setState({ key });
-    })
-    .onUpdate(({ translationX }) =>
-      this.offset.setValue(Math.max(-ACTIONS_WIDTH, Math.min(0, this.restsAt + translationX))),
-    )
-    .onEnd(({ translationX, velocityX }) => {
-      const heading = this.restsAt + translationX + velocityX * FLING_SECONDS;
-      this.slideTo(heading < (this.restsAt === 0 ? -ACTIONS_WIDTH / 4 : -ACTIONS_WIDTH * 0.75) ? -ACTIONS_WIDTH : 0);
-    });
+    .onBegin(this.touch.bind(this))
+    .onStart(this.start.bind(this))
+    .onUpdate(this.slide.bind(this))
+    .onEnd(this.release.bind(this));
 
   readonly close = (): void => {
     if (this.open.getState().key !== undefined) this.slideTo(0);
   };
+
+  private touch({ y }: PanEvent): void {
+    this.touchedAt = y;
+  }
+
+  private start(): void {
+    const key = this.keyAt(this.touchedAt);
+    if (key !== this.open.getState().key) this.restsAt = 0;
+    this.offset.setValue(this.restsAt);
+    this.open.setState({ key });
+  }
+
+  private slide({ translationX }: PanEvent): void {
+    this.offset.setValue(Math.max(-ACTIONS_WIDTH, Math.min(0, this.restsAt + translationX)));
+  }
+
+  private release({ translationX, velocityX }: PanEvent): void {
+    const heading = this.restsAt + translationX + velocityX * FLING_SECONDS;
+    const opensPast = -ACTIONS_WIDTH * (this.restsAt === 0 ? 0.25 : 0.75);
+    this.slideTo(heading < opensPast ? -ACTIONS_WIDTH : 0);
+  }
 
   private slideTo(toValue: number): void {
     this.restsAt = toValue;

@@ -24,7 +24,7 @@ function rangeOver(values: number[]): [low: number, high: number] {
   const size = Math.max(-least, most);
   const spread = most - least > size * 1e-9 ? most - least : size || 1;
   const startsAtZero = least >= 0 && spread >= BUNCHED * size;
-  return [startsAtZero ? 0 : least - 0.3 * spread, most + 0.15 * spread];
+  return [startsAtZero ? 0 : least - 0.3 * spread, most + 0.25 * spread];
 }
 
 export function drawRisk(figure: Figure, attitude: Attitude, prospects: Prospect[], valuation: Valuation): void {

@@ -107,7 +107,7 @@ export function reportSplit(sheet: Worksheet, firms: Firm[], { outputs, quantity
 /** Draws the axes q₁ and q₂ and the outcome. `reach` is how far each axis must go. */
 export function drawOutputs(figure: Figure, reach: number[], outputs: Term[], label?: Wording): void {
   const [across, up] = reach.map((length) => 1.08 * (length > 0 ? length : Math.max(...reach)));
-  figure.axes(joined([labels.q1, 'q₁']), joined([labels.q2, 'q₂']), [across, up]);
+  figure.axes(joined([labels.q1, '(q₁)']), joined([labels.q2, '(q₂)']), [across, up]);
   figure.describe(say(text.describeReactions, { outcome: tuple(...outputs) }));
   figure.solution([outputs[0], outputs[1]], label);
 }
