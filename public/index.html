@@ -28,7 +28,43 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* The base styles of src/components/primitives.web.tsx. In a layer, they give way to every other rule. */
+      @layer primitives {
+        .box {
+          display: flex;
+          flex-direction: column;
+          flex-shrink: 0;
+          align-content: flex-start;
+          min-width: 0;
+          min-height: 0;
+          isolation: isolate;
+        }
+        .box,
+        .words {
+          position: relative;
+          box-sizing: border-box;
+          border: 0 solid;
+        }
+        .words {
+          white-space: pre-wrap;
+          overflow-wrap: break-word;
+          min-width: 0;
+        }
+        .one-line {
+          overflow: hidden;
+          white-space: nowrap;
+          text-overflow: ellipsis;
+        }
+        .clamped {
+          display: -webkit-box;
+          -webkit-box-orient: vertical;
+          overflow: hidden;
+        }
+        .icon::before {
+          content: attr(data-glyph);
+        }
+      }
+      :not(input):focus-visible {
         outline: 2px solid #35ff88;
       }
       [data-touchable] {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { corner, ink, line, size, space, tints, type } from '../theme/tokens';
+import { corner, ink, line, size, space, tints } from '../theme/tokens';
+import { type } from '../theme/typography';
+import { Box, Words } from './primitives';
 import { Touchable } from './Touchable';
 
 export interface Chip<Value> {
@@ -24,9 +26,9 @@ interface ChipsProps<Value> {
 export function Chips<Value extends string | number>(props: ChipsProps<Value>): ReactElement {
   const { title, showsTitle = true, chips, selected, onSelect, testIDPrefix } = props;
   return (
-    <View style={styles.group}>
-      {showsTitle && <Text style={type.label}>{title}</Text>}
-      <View role="radiogroup" aria-label={title} style={styles.chips}>
+    <Box style={styles.group}>
+      {showsTitle && <Words style={type.label}>{title}</Words>}
+      <Box role="radiogroup" aria-label={title} style={styles.chips}>
         {chips.map(({ value, label, spoken = label }) => (
           <Touchable
             key={value}
@@ -37,11 +39,11 @@ export function Chips<Value extends string | number>(props: ChipsProps<Value>): 
             onPress={() => onSelect(value)}
             style={[styles.chip, value === selected && styles.selected]}
           >
-            <Text style={value === selected ? styles.selectedLabel : styles.label}>{label}</Text>
+            <Words style={value === selected ? styles.selectedLabel : styles.label}>{label}</Words>
           </Touchable>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../hooks/useLocale';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { savingText } from '../text/strings/screens';
-import { corner, line, size, space, surface, type } from '../theme/tokens';
+import { corner, line, size, space, surface } from '../theme/tokens';
+import { type } from '../theme/typography';
 import { Button } from './Button';
+import { Box, Words } from './primitives';
 
 interface DialogProps {
   title: string;
@@ -35,14 +37,14 @@ export function Dialog({ title, explanation, onClose, onShow, children }: Dialog
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.centred, { paddingTop: top, paddingBottom: bottom }]}
         >
-          <View style={styles.dialog}>
-            <Text role="heading" aria-level={2} style={type.title}>
+          <Box style={styles.dialog}>
+            <Words role="heading" aria-level={2} style={type.title}>
               {title}
-            </Text>
-            {explanation !== undefined && <Text style={type.supporting}>{explanation}</Text>}
+            </Words>
+            {explanation !== undefined && <Words style={type.supporting}>{explanation}</Words>}
             {children}
             <Button testID="dialog-cancel" label={savingText.cancel[locale]} look="quiet" onPress={onClose} />
-          </View>
+          </Box>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </ScrollView>
       </KeyboardAvoidingView>

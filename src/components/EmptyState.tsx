@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconMeaning } from '../theme/iconNames';
-import { space, type } from '../theme/tokens';
+import { space } from '../theme/tokens';
+import { type } from '../theme/typography';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
+import { Box, Words } from './primitives';
 
 interface EmptyStateProps {
   icon: IconMeaning;
@@ -17,14 +19,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, advice, actionLabel, onAction, testID }: EmptyStateProps): ReactElement {
   return (
-    <View testID={testID} style={styles.empty}>
+    <Box testID={testID} style={styles.empty}>
       <IconDisc icon={icon} />
-      <Text style={styles.words}>
-        <Text style={type.cardTitle}>{title}</Text> {'\n'}
+      <Words style={styles.words}>
+        <Words style={type.cardTitle}>{title}</Words> {'\n'}
         {advice}
-      </Text>
+      </Words>
       <Button label={actionLabel} look="main" onPress={onAction} style={styles.action} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { tints, type } from '../theme/tokens';
+import { tints } from '../theme/tokens';
+import { type } from '../theme/typography';
+import { Words } from './primitives';
 
 interface FieldErrorProps {
   message: string;
@@ -12,9 +14,9 @@ interface FieldErrorProps {
 export function FieldError({ message, testID }: FieldErrorProps): ReactElement {
   useAnnouncement(message);
   return (
-    <Text testID={testID} role="alert" style={styles.error}>
+    <Words testID={testID} role="alert" style={styles.error}>
       {message}
-    </Text>
+    </Words>
   );
 }
 

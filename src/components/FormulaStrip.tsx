@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { corner, surface, tints, type } from '../theme/tokens';
+import { corner, surface, tints } from '../theme/tokens';
+import { type } from '../theme/typography';
+import { Box, Words } from './primitives';
 
 interface FormulaStripProps {
   text: string;
@@ -10,12 +12,12 @@ interface FormulaStripProps {
 
 export const FormulaStrip = memo(function FormulaStrip({ text, testID }: FormulaStripProps): ReactElement {
   return (
-    <View style={styles.strip}>
-      <View style={styles.bar} />
-      <Text testID={testID} style={styles.formula}>
+    <Box style={styles.strip}>
+      <Box style={styles.bar} />
+      <Words testID={testID} style={styles.formula}>
         {text}
-      </Text>
-    </View>
+      </Words>
+    </Box>
   );
 });
 

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../hooks/useLocale';
 import { shellText } from '../text/strings/shell';
-import { line, size, space, surface, tints, type } from '../theme/tokens';
+import { line, size, space, surface, tints } from '../theme/tokens';
+import { type } from '../theme/typography';
 import { IconButton } from './IconButton';
+import { Box, Words } from './primitives';
 import { Wash } from './Wash';
 
 export interface HeaderProps {
@@ -24,28 +26,28 @@ export function Header({ context, title, subtitle, onBack }: HeaderProps): React
   const locale = useLocale();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: top }]}>
+    <Box style={[styles.header, { paddingTop: top }]}>
       <Wash colours={WASH} towards="bottom right" />
-      <View style={styles.accent} />
-      <View style={[styles.row, onBack && styles.withBack]}>
+      <Box style={styles.accent} />
+      <Box style={[styles.row, onBack && styles.withBack]}>
         {onBack && <IconButton icon="back" label={shellText.back[locale]} onPress={onBack} testID="back" />}
-        <View style={styles.words}>
+        <Box style={styles.words}>
           {context !== undefined && (
-            <Text style={styles.context} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            <Words style={styles.context} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {context}
-            </Text>
+            </Words>
           )}
-          <Text role="heading" aria-level={1} style={type.title} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Words role="heading" aria-level={1} style={type.title} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {title}
-          </Text>
+          </Words>
           {subtitle !== undefined && (
-            <Text style={type.caption} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            <Words style={type.caption} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {subtitle}
-            </Text>
+            </Words>
           )}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 

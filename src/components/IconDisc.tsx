@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconMeaning } from '../theme/iconNames';
 import { corner, surface, type Tint } from '../theme/tokens';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 
 interface IconDiscProps {
   icon: IconMeaning;
@@ -13,9 +14,9 @@ interface IconDiscProps {
 
 export function IconDisc({ icon, tint }: IconDiscProps): ReactElement {
   return (
-    <View style={[styles.disc, tint ? { backgroundColor: tint.fill } : styles.large]}>
+    <Box style={[styles.disc, tint ? { backgroundColor: tint.fill } : styles.large]}>
       <Icon meaning={icon} size={26} colour={tint?.text} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, line, size, space, surface, tints } from '../theme/tokens';
 import { Header, type HeaderProps } from './Header';
+import { Box } from './primitives';
 import { Toasts } from './Toasts';
 import { Wash } from './Wash';
 
@@ -21,18 +22,18 @@ export function Page({ actions, children, ...header }: PageProps): ReactElement 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <Wash colours={BACKDROP} towards="bottom right" />
-      <View style={styles.purpleDisc} />
-      <View style={styles.cyanDisc} />
-      <View style={styles.greenDisc} />
+      <Box style={styles.purpleDisc} />
+      <Box style={styles.cyanDisc} />
+      <Box style={styles.greenDisc} />
       <Header {...header} />
-      <View style={styles.body}>
+      <Box style={styles.body}>
         {children}
         <Toasts />
-      </View>
+      </Box>
       {actions && (
-        <View style={styles.strip}>
-          <View style={styles.actions}>{actions}</View>
-        </View>
+        <Box style={styles.strip}>
+          <Box style={styles.actions}>{actions}</Box>
+        </Box>
       )}
     </KeyboardAvoidingView>
   );

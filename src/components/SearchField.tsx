@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { useLocale } from '../hooks/useLocale';
 import { shellText } from '../text/strings/shell';
 import { corner, face, ink, line, size, space, surface, tints } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Box } from './primitives';
 
 interface SearchFieldProps {
   label: string;
@@ -18,7 +19,7 @@ interface SearchFieldProps {
 export function SearchField({ label, hint = label, query, onChange, testID }: SearchFieldProps): ReactElement {
   const locale = useLocale();
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <TextInput
         testID={testID}
         role="searchbox"
@@ -34,15 +35,15 @@ export function SearchField({ label, hint = label, query, onChange, testID }: Se
         keyboardAppearance="dark"
         style={styles.input}
       />
-      <View style={styles.icon}>
+      <Box style={styles.icon}>
         <Icon meaning="search" />
-      </View>
+      </Box>
       {query !== '' && (
-        <View style={styles.clear}>
+        <Box style={styles.clear}>
           <IconButton icon="close" label={shellText.clearSearch[locale]} onPress={() => onChange('')} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

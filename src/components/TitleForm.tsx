@@ -1,13 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../hooks/useLocale';
 import { MAX_TITLE_LENGTH, titleFault } from '../storage/savedRecords';
 import { translate } from '../text/phrase';
 import { savingText as text } from '../text/strings/screens';
-import { face, ink, space, type } from '../theme/tokens';
+import { face, ink, space } from '../theme/tokens';
+import { type } from '../theme/typography';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { Box, Words } from './primitives';
 import { TextBox } from './TextBox';
 
 interface TitleAction {
@@ -30,8 +32,8 @@ export function TitleForm({ initial, confirm, alternative }: TitleFormProps): Re
     fault === 'blank' ? text.blankTitle[locale] : translate(text.longTitle, locale, { limit: MAX_TITLE_LENGTH });
   return (
     <>
-      <View style={styles.field}>
-        <Text style={type.label}>{text.title[locale]}</Text>
+      <Box style={styles.field}>
+        <Words style={type.label}>{text.title[locale]}</Words>
         <TextBox
           testID="title-input"
           aria-label={text.title[locale]}
@@ -44,7 +46,7 @@ export function TitleForm({ initial, confirm, alternative }: TitleFormProps): Re
           style={styles.input}
         />
         {fault && <FieldError testID="error-title" message={message} />}
-      </View>
+      </Box>
       <Button
         testID="title-confirm"
         label={confirm.label}

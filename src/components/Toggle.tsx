@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { corner, ink, line, size, space, tints, type } from '../theme/tokens';
+import { corner, ink, line, size, space, tints } from '../theme/tokens';
+import { type } from '../theme/typography';
+import { Box, Words } from './primitives';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
@@ -22,10 +24,10 @@ export function Toggle({ label, isOn, onChange, testID }: ToggleProps): ReactEle
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <Text style={styles.label}>{label}</Text>
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={[styles.thumb, isOn && styles.thumbOn]} />
-      </View>
+      <Words style={styles.label}>{label}</Words>
+      <Box style={[styles.track, isOn && styles.trackOn]}>
+        <Box style={[styles.thumb, isOn && styles.thumbOn]} />
+      </Box>
     </Touchable>
   );
 }

@@ -1,50 +1,66 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { pageStyles } from '../components/Page';
+import { Box, Words } from '../components/primitives';
 import { Touchable } from '../components/Touchable';
 import { useLocale } from '../hooks/useLocale';
 import { shellText } from '../text/strings/shell';
-import { corner, ink, line, space, surface, tints, type } from '../theme/tokens';
+import { corner, ink, line, space, surface, tints } from '../theme/tokens';
+import { type } from '../theme/typography';
 import type { TabRoutes } from './routes';
 
 const LABELS = { solve: shellText.solveTab, saved: shellText.savedTab, settings: shellText.settingsTab };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const locale = useLocale();
+interface TabProps {
+  routeKey: string;
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(function Tab({ routeKey, name, isSelected, navigation }: TabProps): ReactElement {
+  const label = LABELS[name][useLocale()];
+  const colour = isSelected ? tints.action.text : ink.supporting;
+  const select = (): void => {
+    // The event takes the selected tab's stack back to its list.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(name);
+  };
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[pageStyles.column, styles.tabs]}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const isSelected = index === state.index;
-          const colour = isSelected ? tints.action.text : ink.supporting;
-          const select = (): void => {
-            // The event takes the selected tab's stack back to its list.
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!isSelected) navigation.navigate(name);
-          };
-          return (
-            <Touchable
-              key={name}
-              testID={`tab-${name}`}
-              role="tab"
-              aria-selected={isSelected}
-              aria-label={LABELS[name][locale]}
-              onPress={select}
-              style={[styles.tab, isSelected && styles.selected]}
-            >
-              <Icon meaning={name} colour={colour} />
-              <Text style={[type.label, { color: colour }]} maxFontSizeMultiplier={1.1}>
-                {LABELS[name][locale]}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </View>
+    <Touchable
+      testID={`tab-${name}`}
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={label}
+      onPress={select}
+      style={[styles.tab, isSelected && styles.selected]}
+    >
+      <Icon meaning={name} colour={colour} />
+      <Words style={[type.label, { color: colour }]} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Words>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <Box style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={[pageStyles.column, styles.tabs]}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            routeKey={key}
+            name={name as keyof TabRoutes}
+            isSelected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </Box>
+    </Box>
   );
 }
 

@@ -1,12 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
-import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
 import { isParam } from '../../solver';
 import { formText as text } from '../../text/strings/screens';
-import { corner, line, size, space, surface, tints, type } from '../../theme/tokens';
+import { corner, line, size, space, surface, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { useDraft, useSession } from './formSession';
 
 // In a browser, this keeps the focus and the keyboard on the field.
@@ -61,7 +63,7 @@ export function ExtraKeys(): ReactElement | null {
           onPress={() => press(edit)}
           style={styles.key}
         >
-          <Text style={type.title}>{sign}</Text>
+          <Words style={type.title}>{sign}</Words>
         </Touchable>
       ))}
       <Touchable
@@ -70,7 +72,7 @@ export function ExtraKeys(): ReactElement | null {
         onPress={() => session.focusAfter(key)}
         style={[styles.key, styles.next]}
       >
-        <Text style={styles.nextLabel}>{advance}</Text>
+        <Words style={styles.nextLabel}>{advance}</Words>
       </Touchable>
     </View>
   );

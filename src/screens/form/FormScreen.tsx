@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { FormulaStrip } from '../../components/FormulaStrip';
 import { Page, pageStyles } from '../../components/Page';
+import { Box } from '../../components/primitives';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useSavedTitle } from '../../hooks/useSavedTitle';
 import type { StackProps } from '../../navigation/routes';
@@ -47,9 +48,9 @@ export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElem
         >
           <View ref={attachContent} collapsable={false} style={pageStyles.content}>
             <FormulaStrip testID="equations" text={equations.join('\n')} />
-            <View style={styles.examples}>
+            <Box style={styles.examples}>
               <Examples />
-            </View>
+            </Box>
             {model.hasPayoffs ? <PayoffEditor /> : <ParamFields />}
           </View>
         </ScrollView>

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FieldError } from '../../components/FieldError';
+import { Box, Words } from '../../components/primitives';
 import { useLocale } from '../../hooks/useLocale';
 import type { Phrase } from '../../text/phrase';
 import { formText } from '../../text/strings/screens';
-import { face, ink, space, type } from '../../theme/tokens';
+import { face, ink, space } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { DraftInput } from './DraftInput';
 import { useDraft } from './formSession';
 
@@ -26,14 +28,14 @@ export const NumberField = memo(function NumberField(props: NumberFieldProps): R
   const echo = useDraft(({ reading }) => reading.echoes[key]);
   const aside = [unit?.[locale], optional && formText.optional[locale]].filter(Boolean).join(', ');
   return (
-    <View style={styles.field}>
-      <View style={styles.heading}>
-        <Text style={styles.label}>
+    <Box style={styles.field}>
+      <Box style={styles.heading}>
+        <Words style={styles.label}>
           {title[locale]}
-          {symbol && <Text style={styles.symbol}>{`\u00a0\u00a0${symbol}`}</Text>}
-        </Text>
-        <Text style={styles.aside}>{aside}</Text>
-      </View>
+          {symbol && <Words style={styles.symbol}>{`\u00a0\u00a0${symbol}`}</Words>}
+        </Words>
+        <Words style={styles.aside}>{aside}</Words>
+      </Box>
       <DraftInput
         fieldKey={key}
         testID={`field-${key}`}
@@ -41,16 +43,16 @@ export const NumberField = memo(function NumberField(props: NumberFieldProps): R
         placeholder={placeholder}
       />
       {/* The line is always there, so that a message moves nothing from under a finger. */}
-      <View style={styles.notes}>
+      <Box style={styles.notes}>
         {error && <FieldError testID={`error-${key}`} message={error} />}
         {!error && echo && (
-          <Text testID={`echo-${key}`} style={styles.echo}>
+          <Words testID={`echo-${key}`} style={styles.echo}>
             {echo}
-          </Text>
+          </Words>
         )}
-        {hint && <Text style={type.caption}>{hint[locale]}</Text>}
-      </View>
-    </View>
+        {hint && <Words style={type.caption}>{hint[locale]}</Words>}
+      </Box>
+    </Box>
   );
 });
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { FormulaStrip } from '../../components/FormulaStrip';
+import { Box } from '../../components/primitives';
 import { useDisplay } from '../../hooks/useDisplay';
 import { isParam, write } from '../../solver';
 import { isRevealed } from '../../state/readDraft';
@@ -40,7 +41,7 @@ export function ParamFields(): ReactElement {
           return <NumberField key={key} fieldKey={key} {...{ title, symbol, unit, hint, optional }} />;
         }
         return (
-          <View key={item.name} style={styles.option}>
+          <Box key={item.name} style={styles.option}>
             <Chips
               title={item.title[display.locale]}
               chips={Object.entries(item.choices).map(([value, label]) => ({ value, label: write(label, display) }))}
@@ -48,7 +49,7 @@ export function ParamFields(): ReactElement {
               onSelect={(value) => change({ options: { ...options, [item.name]: value } })}
               testIDPrefix={`option-${item.name}`}
             />
-          </View>
+          </Box>
         );
       })}
       <Preview />

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { FieldError } from '../../components/FieldError';
 import { PayoffLayout } from '../../components/PayoffLayout';
+import { Box, Words } from '../../components/primitives';
 import { Toggle } from '../../components/Toggle';
 import { useLocale } from '../../hooks/useLocale';
 import { MAX_STRATEGIES, MIN_STRATEGIES } from '../../solver';
 import { defaultName, indices, nameKey, payoffKey, SUM_KEY } from '../../state/draft';
 import { translate } from '../../text/phrase';
 import { formText as text } from '../../text/strings/screens';
-import { corner, face, line, PLAYER_TINTS, size, space, surface, type } from '../../theme/tokens';
+import { corner, face, line, PLAYER_TINTS, size, space, surface } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { DraftInput } from './DraftInput';
 import { useDraft, useSession } from './formSession';
 import { NumberField } from './NumberField';
@@ -38,7 +40,7 @@ function SpotNotes({ spots }: { spots: Spot[] }): ReactElement {
   return (
     <>
       {faulty && <FieldError testID={`error-${faulty.key}`} message={`${faulty.label}: ${error}`} />}
-      {echoes !== '' && <Text style={type.caption}>{echoes}</Text>}
+      {echoes !== '' && <Words style={type.caption}>{echoes}</Words>}
     </>
   );
 }
@@ -75,7 +77,7 @@ export function PayoffEditor(): ReactElement {
     );
   };
   const renderCell = (row: number, column: number): ReactElement => (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       {PLAYERS.map((player) => {
         const { key, label } = payoffSpot(row, column, player);
         const style = [
@@ -94,14 +96,14 @@ export function PayoffEditor(): ReactElement {
           />
         );
       })}
-    </View>
+    </Box>
   );
 
   return (
     <>
       <Card>
-        <View style={styles.sizes}>
-          <View style={styles.size}>
+        <Box style={styles.sizes}>
+          <Box style={styles.size}>
             <Chips
               title={text.rows[locale]}
               chips={SIZES}
@@ -109,8 +111,8 @@ export function PayoffEditor(): ReactElement {
               onSelect={(count) => change({ rows: count })}
               testIDPrefix="rows"
             />
-          </View>
-          <View style={styles.size}>
+          </Box>
+          <Box style={styles.size}>
             <Chips
               title={text.columns[locale]}
               chips={SIZES}
@@ -118,8 +120,8 @@ export function PayoffEditor(): ReactElement {
               onSelect={(count) => change({ columns: count })}
               testIDPrefix="columns"
             />
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Toggle
           testID="constant-sum"
           label={text.constantSum[locale]}
@@ -129,7 +131,7 @@ export function PayoffEditor(): ReactElement {
         {isConstantSum && <NumberField fieldKey={SUM_KEY} title={text.sum} placeholder="0" />}
       </Card>
       <Card style={styles.grid}>
-        <Text style={styles.advice}>{text.cellOrder[locale]}</Text>
+        <Words style={styles.advice}>{text.cellOrder[locale]}</Words>
         <PayoffLayout
           {...{ rows, columns, renderName, renderCell }}
           renderNotes={(row) => <SpotNotes spots={spotsOf(row)} />}

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { ChartDrawing } from '../../chart/ChartDrawing';
 import { layoutChart } from '../../chart/layoutChart';
+import { Box } from '../../components/primitives';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import type { ChartSpec } from '../../solver';
 import type { Display } from '../../text/locale';
@@ -31,7 +32,7 @@ export const ChartWell = memo(function ChartWell({ chart, settled, display }: Ch
   );
   return (
     <>
-      <View
+      <Box
         testID="chart"
         accessible
         role="img"
@@ -39,12 +40,13 @@ export const ChartWell = memo(function ChartWell({ chart, settled, display }: Ch
         style={[styles.well, { aspectRatio: width / layout.height }]}
       >
         <ChartDrawing layout={layout} />
-      </View>
+      </Box>
       <Legend entries={settledLayout.legend} caption={settled.caption} />
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  well: { width: '100%', borderRadius: corner.note, backgroundColor: surface.page },
+  // Containment keeps a slider's frame from laying out and painting the page around the chart.
+  well: { contain: 'strict', width: '100%', borderRadius: corner.note, backgroundColor: surface.page } as ViewStyle,
 });

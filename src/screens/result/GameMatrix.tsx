@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { PayoffLayout } from '../../components/PayoffLayout';
+import { Box, Words } from '../../components/primitives';
 import { useLocale } from '../../hooks/useLocale';
 import type { GameResult } from '../../solver';
 import { translate } from '../../text/phrase';
 import { printGiven } from '../../text/printNumber';
 import { resultText as text } from '../../text/strings/screens';
-import { corner, line, PLAYER_TINTS, space, surface, tints, type } from '../../theme/tokens';
+import { corner, line, PLAYER_TINTS, space, surface, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 
 interface GameMatrixProps {
   game: GameResult;
@@ -24,12 +26,12 @@ export function GameMatrix({
   const renderName = (player: number, strategy: number): ReactElement => {
     const round = eliminationRounds[player][strategy];
     return (
-      <View accessible testID={`name-${player}-${strategy}`}>
-        <Text style={[styles.name, { color: PLAYER_TINTS[player].text }, round > 0 && styles.struck]}>
+      <Box accessible testID={`name-${player}-${strategy}`}>
+        <Words style={[styles.name, { color: PLAYER_TINTS[player].text }, round > 0 && styles.struck]}>
           {names[player][strategy]}
-        </Text>
-        {round > 0 && <Text style={styles.round}>{translate(text.outInRound, locale, { round })}</Text>}
-      </View>
+        </Words>
+        {round > 0 && <Words style={styles.round}>{translate(text.outInRound, locale, { round })}</Words>}
+      </Box>
     );
   };
 
@@ -40,7 +42,7 @@ export function GameMatrix({
     const shown = payoffs[row][column].map((payoff) => printGiven(payoff, locale));
     const spoken = shown.map((payoff, player) => (best[player] ? `${payoff} (${text.bestResponse[locale]})` : payoff));
     return (
-      <View
+      <Box
         accessible
         role="img"
         testID={`cell-${row}-${column}`}
@@ -48,22 +50,25 @@ export function GameMatrix({
         style={[styles.cell, isOut && styles.out, isEquilibrium && styles.equilibrium]}
       >
         {shown.map((payoff, player) => (
-          <Text key={player} style={[styles.payoff, { color: PLAYER_TINTS[player].text }, best[player] && styles.best]}>
+          <Words
+            key={player}
+            style={[styles.payoff, { color: PLAYER_TINTS[player].text }, best[player] && styles.best]}
+          >
             {payoff}
-          </Text>
+          </Words>
         ))}
-        {isEquilibrium && <Text style={styles.marker}>{text.nash[locale]}</Text>}
-      </View>
+        {isEquilibrium && <Words style={styles.marker}>{text.nash[locale]}</Words>}
+      </Box>
     );
   };
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" aria-level={2} style={styles.title}>
+      <Words role="heading" aria-level={2} style={styles.title}>
         {text.matrix[locale]}
-      </Text>
+      </Words>
       <PayoffLayout rows={payoffs.length} columns={payoffs[0].length} renderName={renderName} renderCell={renderCell} />
-      <Text style={styles.key}>{text.matrixKey[locale]}</Text>
+      <Words style={styles.key}>{text.matrixKey[locale]}</Words>
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { pageStyles } from '../../components/Page';
+import { Box } from '../../components/primitives';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Inputs, ModelDef, Problem, Result } from '../../solver';
 import { useSettings } from '../../state/settings';
@@ -65,9 +66,9 @@ export function ResultBody(props: ResultBodyProps): ReactElement {
       contentContainerStyle={pageStyles.content}
     >
       {settled.message && (
-        <View style={isNoteStale && styles.stale}>
+        <Box style={isNoteStale && styles.stale}>
           <StatusNote testID="message" status={settled.status} message={settled.message} />
-        </View>
+        </Box>
       )}
       {fitted.length > 0 && <Tiles tiles={tilesOf(settled, result, display)} fitted={fitted} />}
       {result.game && <GameMatrix game={result.game} payoffs={problem.payoffs!} />}

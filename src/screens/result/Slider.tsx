@@ -2,6 +2,7 @@ import { type KeyboardEvent, type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { clamp } from '../../chart/geometry';
+import { Box } from '../../components/primitives';
 import { corner, line, size, surface, tints } from '../../theme/tokens';
 import { claimTouches } from './claimTouches';
 
@@ -73,10 +74,10 @@ export function Slider({ label, stops, value, valueText, onChange, onDragChange 
       onResponderTerminate={() => onDragChange(false)}
       style={styles.slider}
     >
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: share }]} />
-        <View style={[styles.thumb, { left: share }]} />
-      </View>
+      <Box style={styles.track}>
+        <Box style={[styles.fill, { width: share }]} />
+        <Box style={[styles.thumb, { left: share }]} />
+      </Box>
     </View>
   );
 }

@@ -1,15 +1,17 @@
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { FormulaStrip } from '../../components/FormulaStrip';
 import { Icon } from '../../components/Icon';
+import { Box, Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useLocale } from '../../hooks/useLocale';
 import type { Result } from '../../solver';
 import { resultText } from '../../text/strings/screens';
-import { corner, size, space, tints, type } from '../../theme/tokens';
+import { corner, size, space, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { setOut } from './setOut';
 
 interface StepsCardProps {
@@ -27,13 +29,13 @@ const PADDING_AROUND_FORMULA = 62;
 
 const StepView = memo(function StepView({ number, reason, formulas }: StepViewProps): ReactElement {
   return (
-    <View role="listitem" style={styles.step}>
-      <Text style={type.body}>
-        <Text style={styles.number}>{`${number}.  `}</Text>
+    <Box role="listitem" style={styles.step}>
+      <Words style={type.body}>
+        <Words style={styles.number}>{`${number}.  `}</Words>
         {reason}
-      </Text>
+      </Words>
       {formulas !== '' && <FormulaStrip text={formulas} />}
-    </View>
+    </Box>
   );
 });
 
@@ -50,11 +52,11 @@ export function StepsCard({ result }: StepsCardProps): ReactElement {
         onPress={() => setOpen(!isOpen)}
         style={styles.toggle}
       >
-        <Text style={type.cardTitle}>{title}</Text>
+        <Words style={type.cardTitle}>{title}</Words>
         <Icon meaning={isOpen ? 'collapse' : 'expand'} />
       </Touchable>
       {isOpen && (
-        <View testID="steps" role="list" style={styles.steps}>
+        <Box testID="steps" role="list" style={styles.steps}>
           {result.working.map(({ reason, lines }, index) => (
             <StepView
               key={index}
@@ -63,7 +65,7 @@ export function StepsCard({ result }: StepsCardProps): ReactElement {
               formulas={lines.map((line) => setOut(line, columns)).join('\n')}
             />
           ))}
-        </View>
+        </Box>
       )}
     </Card>
   );

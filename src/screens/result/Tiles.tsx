@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { LABEL_SIZE, textWidth } from '../../chart/textWidth';
 import { Icon } from '../../components/Icon';
+import { Box, Words } from '../../components/primitives';
 import { Wash } from '../../components/Wash';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import { corner, ink, space, surface, tints, type } from '../../theme/tokens';
+import { corner, ink, space, surface, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 
 export interface TileText {
   label: string;
@@ -26,12 +28,12 @@ interface TileProps extends TileText {
 const Tile = memo(function Tile({ label, value, isFirst, fontSize }: TileProps): ReactElement {
   const tint = isFirst ? tints.action : tints.info;
   return (
-    <View accessible style={[styles.tile, { borderColor: tint.outline }]}>
+    <Box accessible style={[styles.tile, { borderColor: tint.outline }]}>
       <Wash colours={tint.wash} towards="bottom right" radius={corner.card - 1} />
       <Icon meaning={isFirst ? 'answer' : 'figure'} size={20} colour={tint.text} />
-      <Text style={styles.label}>{label}</Text>
-      <Text style={[styles.value, { color: tint.text, fontSize, lineHeight: fontSize + space.sm }]}>{value}</Text>
-    </View>
+      <Words style={styles.label}>{label}</Words>
+      <Words style={[styles.value, { color: tint.text, fontSize, lineHeight: fontSize + space.sm }]}>{value}</Words>
+    </Box>
   );
 });
 
@@ -46,13 +48,13 @@ export function Tiles({ tiles, fitted }: TilesProps): ReactElement {
   const isStacked = tiles.length === 1 || widest * 20 > half;
   const fontSize = widest * 32 <= (isStacked ? width - 2 * space.md : half) ? 32 : 20;
   return (
-    <View testID="headline" style={[styles.tiles, !isStacked && styles.abreast]}>
+    <Box testID="headline" style={[styles.tiles, !isStacked && styles.abreast]}>
       {tiles.map((tile, index) => (
-        <View key={index} style={!isStacked && styles.half}>
+        <Box key={index} style={!isStacked && styles.half}>
           <Tile {...tile} isFirst={index === 0} fontSize={fontSize} />
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

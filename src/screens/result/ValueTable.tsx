@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Box, Words } from '../../components/primitives';
 import type { ResultValue } from '../../solver';
 import type { Display } from '../../text/locale';
 import { printAside, printValue } from '../../text/printNumber';
 import { resultText } from '../../text/strings/screens';
-import { line, space, type } from '../../theme/tokens';
+import { line, space } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 
 interface ValueTableProps {
   values: ResultValue[];
@@ -27,13 +29,13 @@ const ValueRow = memo(function ValueRow({ valueKey, label, value, display, isFir
   const isLong = typeof value === 'string' && value.length > LONG_WORDS;
   const aside = typeof value === 'number' ? printAside(value, display) : undefined;
   return (
-    <View accessible style={[styles.row, !isFirst && styles.divided]}>
-      <Text style={styles.label}>{label}</Text>
-      {aside && <Text style={styles.aside}>{aside}</Text>}
-      <Text testID={`value-${valueKey}`} style={isLong ? styles.words : styles.value}>
+    <Box accessible style={[styles.row, !isFirst && styles.divided]}>
+      <Words style={styles.label}>{label}</Words>
+      {aside && <Words style={styles.aside}>{aside}</Words>}
+      <Words testID={`value-${valueKey}`} style={isLong ? styles.words : styles.value}>
         {printValue(value, display)}
-      </Text>
-    </View>
+      </Words>
+    </Box>
   );
 });
 

@@ -1,14 +1,16 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
+import { Box, Words } from '../../components/primitives';
 import { useLocale } from '../../hooks/useLocale';
 import { isParam, type ModelDef, type Problem, withDefaults } from '../../solver';
 import { fieldText } from '../../text/fieldText';
 import { translate } from '../../text/phrase';
 import { resultText as text } from '../../text/strings/screens';
-import { space, tints, type } from '../../theme/tokens';
+import { space, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { Slider } from './Slider';
 import { sliderStops } from './sliderStops';
 import type { WhatIf } from './useWhatIf';
@@ -70,20 +72,20 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
   );
 
   return (
-    <View style={styles.panel}>
-      <View style={styles.heading}>
-        <View style={styles.words}>
-          <Text role="heading" aria-level={2} style={type.cardTitle}>
+    <Box style={styles.panel}>
+      <Box style={styles.heading}>
+        <Box style={styles.words}>
+          <Words role="heading" aria-level={2} style={type.cardTitle}>
             {text.whatIf[locale]}
-          </Text>
-          <Text
+          </Words>
+          <Words
             style={type.caption}
-          >{`${param.title[locale]} ${param.symbol}, ${translate(text.was, locale, { value: shown(original.inputs[key]) })}`}</Text>
-        </View>
-        <Text testID="what-if-value" style={styles.value}>
+          >{`${param.title[locale]} ${param.symbol}, ${translate(text.was, locale, { value: shown(original.inputs[key]) })}`}</Words>
+        </Box>
+        <Words testID="what-if-value" style={styles.value}>
           {shown(value)}
-        </Text>
-      </View>
+        </Words>
+      </Box>
       <Slider
         label={`${text.whatIf[locale]}: ${param.title[locale]}`}
         stops={stops}
@@ -93,7 +95,7 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
         onDragChange={setDragging}
       />
       {picker}
-    </View>
+    </Box>
   );
 }
 

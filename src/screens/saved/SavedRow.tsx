@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
+import { Box, Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { findModel, isRecord, solve } from '../../solver';
 import type { SavedEntry, SavedProblem } from '../../storage/savedRecords';
@@ -11,7 +12,8 @@ import { translate } from '../../text/phrase';
 import { printDate } from '../../text/printDate';
 import { printValue } from '../../text/printNumber';
 import { savedText as text, statusText } from '../../text/strings/screens';
-import { corner, line, space, surface, tints, type } from '../../theme/tokens';
+import { corner, line, space, surface, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 
 interface SavedRowProps {
   entry: SavedEntry;
@@ -48,7 +50,7 @@ export const SavedRow = memo(function SavedRow({ entry, display, onOpen, onMenu 
   const details = problem && detailsOf(problem, display);
   const spoken = details?.map((parts) => parts.join('')) ?? [text.cannotOpen[locale]];
   return (
-    <View testID="saved-row" style={[styles.row, !problem && styles.broken]}>
+    <Box testID="saved-row" style={[styles.row, !problem && styles.broken]}>
       <Touchable
         aria-label={[title, ...spoken].join(', ')}
         onPress={() => (problem ? onOpen(entry) : onMenu(entry))}
@@ -58,26 +60,26 @@ export const SavedRow = memo(function SavedRow({ entry, display, onOpen, onMenu 
           icon={problem ? findModel(problem.modelId)!.topic : 'warning'}
           tint={problem ? tints.action : tints.danger}
         />
-        <View style={styles.words}>
-          <Text numberOfLines={1} style={styles.title}>
+        <Box style={styles.words}>
+          <Words numberOfLines={1} style={styles.title}>
             {title}
-          </Text>
+          </Words>
           {details?.map(([soft, firm], index) => (
-            <View key={index} style={styles.detail}>
-              <Text numberOfLines={1} style={[index === 0 ? type.caption : styles.answer, styles.soft]}>
+            <Box key={index} style={styles.detail}>
+              <Words numberOfLines={1} style={[index === 0 ? type.caption : styles.answer, styles.soft]}>
                 {soft}
-              </Text>
-              <Text numberOfLines={1} style={[index === 0 ? type.caption : styles.answer, styles.firm]}>
+              </Words>
+              <Words numberOfLines={1} style={[index === 0 ? type.caption : styles.answer, styles.firm]}>
                 {firm}
-              </Text>
-            </View>
+              </Words>
+            </Box>
           ))}
           {!details && (
-            <Text numberOfLines={2} style={styles.fault}>
+            <Words numberOfLines={2} style={styles.fault}>
               {text.cannotOpen[locale]}
-            </Text>
+            </Words>
           )}
-        </View>
+        </Box>
       </Touchable>
       <IconButton
         testID="row-menu"
@@ -85,7 +87,7 @@ export const SavedRow = memo(function SavedRow({ entry, display, onOpen, onMenu 
         label={translate(text.actionsFor, locale, { title })}
         onPress={() => onMenu(entry)}
       />
-    </View>
+    </Box>
   );
 });
 

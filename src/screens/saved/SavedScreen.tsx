@@ -1,11 +1,12 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { deferred } from '../../components/deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { Note } from '../../components/Note';
 import { Page, pageStyles } from '../../components/Page';
+import { Box } from '../../components/primitives';
 import { SearchField } from '../../components/SearchField';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { StackProps } from '../../navigation/routes';
@@ -70,7 +71,7 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
       title={text.heading[locale]}
       subtitle={entries.length > 0 ? text.gestures[locale] : undefined}
     >
-      <View style={[pageStyles.column, styles.above]}>
+      <Box style={[pageStyles.column, styles.above]}>
         {hasUnwritten && (
           <Note heading={shellText.couldNotSave[locale]} message={text.unwritten[locale]} tint={tints.danger}>
             <Button testID="retry" label={shellText.retry[locale]} onPress={retry} />
@@ -98,7 +99,7 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
             onAction={() => setQuery('')}
           />
         )}
-      </View>
+      </Box>
       {shown.length > 0 && (
         <GestureList
           items={shown}

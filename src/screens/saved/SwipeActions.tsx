@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
 import type { SavedEntry } from '../../storage/savedRecords';
-import { corner, space, tints, type } from '../../theme/tokens';
+import { corner, space, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { entryActions } from './entryActions';
 
 interface SwipeActionsProps {
@@ -32,9 +34,9 @@ export function SwipeActions({ entry, onDone }: SwipeActionsProps): ReactElement
             style={[styles.action, { backgroundColor: tint.fill, borderColor: tint.outline }]}
           >
             <Icon meaning={icon} colour={tint.text} />
-            <Text maxFontSizeMultiplier={1.1} style={[type.label, { color: tint.text }]}>
+            <Words maxFontSizeMultiplier={1.1} style={[type.label, { color: tint.text }]}>
               {label[locale]}
-            </Text>
+            </Words>
           </Touchable>
         );
       })}

@@ -1,23 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { Box, Words } from '../../components/primitives';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useSettings } from '../../state/settings';
 import { MAX_DECIMALS } from '../../text/locale';
 import { translate } from '../../text/phrase';
 import { printFixed } from '../../text/printNumber';
 import { settingsText as text } from '../../text/strings/screens';
-import { space, tints, type } from '../../theme/tokens';
+import { space, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 
 export function DecimalsStepper(): ReactElement {
   const display = useDisplay();
   const { locale, decimals } = display;
   const change = useSettings((settings) => settings.change);
   return (
-    <View style={styles.stepper}>
-      <Text style={type.label}>{text.decimals[locale]}</Text>
-      <View style={styles.row}>
+    <Box style={styles.stepper}>
+      <Words style={type.label}>{text.decimals[locale]}</Words>
+      <Box style={styles.row}>
         <IconButton
           testID="decimals-down"
           icon="less"
@@ -26,9 +28,9 @@ export function DecimalsStepper(): ReactElement {
           disabled={decimals === 0}
           onPress={() => change({ decimals: decimals - 1 })}
         />
-        <Text testID="decimals" style={type.headline}>
+        <Words testID="decimals" style={type.headline}>
           {decimals}
-        </Text>
+        </Words>
         <IconButton
           testID="decimals-up"
           icon="more"
@@ -37,11 +39,11 @@ export function DecimalsStepper(): ReactElement {
           disabled={decimals === MAX_DECIMALS}
           onPress={() => change({ decimals: decimals + 1 })}
         />
-      </View>
-      <Text testID="decimals-sample" aria-live="polite" style={styles.sample}>
+      </Box>
+      <Words testID="decimals-sample" aria-live="polite" style={styles.sample}>
         {translate(text.sample, locale, { value: printFixed(200 / 3, display) })}
-      </Text>
-    </View>
+      </Words>
+    </Box>
   );
 }
 

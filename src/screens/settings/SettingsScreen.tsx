@@ -1,12 +1,13 @@
 import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, Text } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
 import { Page, pageStyles } from '../../components/Page';
+import { Words } from '../../components/primitives';
 import { Toggle } from '../../components/Toggle';
 import { useSaved } from '../../state/saved';
 import { useSettings } from '../../state/settings';
@@ -14,7 +15,8 @@ import { LANGUAGE_NAMES, LOCALES } from '../../text/locale';
 import { translate } from '../../text/phrase';
 import { settingsText as text } from '../../text/strings/screens';
 import { shellText } from '../../text/strings/shell';
-import { tints, type } from '../../theme/tokens';
+import { tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { DecimalsStepper } from './DecimalsStepper';
 
 const LANGUAGES = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -59,11 +61,14 @@ export function SettingsScreen(): ReactElement {
           />
         </Card>
         <Card title={text.privacy[locale]} tint={tints.action}>
-          <Text style={type.body}>{text.privacyStatement[locale]}</Text>
+          <Words style={type.body}>{text.privacyStatement[locale]}</Words>
         </Card>
         <Card title={text.about[locale]}>
-          <Text testID="about" style={type.strong}>{`${name} · ${translate(text.version, locale, { version })}`}</Text>
-          <Text style={type.supporting}>{text.aboutText[locale]}</Text>
+          <Words
+            testID="about"
+            style={type.strong}
+          >{`${name} · ${translate(text.version, locale, { version })}`}</Words>
+          <Words style={type.supporting}>{text.aboutText[locale]}</Words>
         </Card>
       </ScrollView>
       {isConfirming && (

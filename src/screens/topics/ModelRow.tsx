@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { Box, Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
 import { type ModelId, modelIndex, topicNames } from '../../text/strings/modelIndex';
-import { line, size, space, type } from '../../theme/tokens';
+import { line, size, space } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 
 interface ModelRowProps {
   id: ModelId;
@@ -24,10 +26,10 @@ export function ModelRow({ id, showsTopic, isFirst, onOpen }: ModelRowProps): Re
       onPress={() => onOpen(id)}
       style={[styles.row, !isFirst && styles.divided]}
     >
-      <View style={styles.words}>
-        <Text style={type.strong}>{name[locale]}</Text>
-        {showsTopic && <Text style={type.caption}>{topicNames[topic][locale]}</Text>}
-      </View>
+      <Box style={styles.words}>
+        <Words style={type.strong}>{name[locale]}</Words>
+        {showsTopic && <Words style={type.caption}>{topicNames[topic][locale]}</Words>}
+      </Box>
       <Icon meaning="forward" />
     </Touchable>
   );

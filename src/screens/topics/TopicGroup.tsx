@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
+import { Box, Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
 import { translate } from '../../text/phrase';
 import { MODEL_IDS, type ModelId, modelIndex, type TopicId, topicNames } from '../../text/strings/modelIndex';
 import { shellText } from '../../text/strings/shell';
-import { corner, line, space, surface, tints, type } from '../../theme/tokens';
+import { corner, line, space, surface, tints } from '../../theme/tokens';
+import { type } from '../../theme/typography';
 import { ModelRow } from './ModelRow';
 
 interface TopicGroupProps {
@@ -24,7 +26,7 @@ export function TopicGroup({ topic, onOpen }: TopicGroupProps): ReactElement {
   const count =
     ids.length === 1 ? shellText.oneModel[locale] : translate(shellText.models, locale, { count: ids.length });
   return (
-    <View style={[groupStyles.box, isOpen && styles.open]}>
+    <Box style={[groupStyles.box, isOpen && styles.open]}>
       <Touchable
         testID={`topic-${topic}`}
         aria-label={`${name}, ${count}`}
@@ -33,14 +35,14 @@ export function TopicGroup({ topic, onOpen }: TopicGroupProps): ReactElement {
         style={styles.row}
       >
         <IconDisc icon={topic} tint={tints.action} />
-        <View style={styles.words}>
-          <Text style={type.strong}>{name}</Text>
-          <Text style={type.caption}>{count}</Text>
-        </View>
+        <Box style={styles.words}>
+          <Words style={type.strong}>{name}</Words>
+          <Words style={type.caption}>{count}</Words>
+        </Box>
         <Icon meaning={isOpen ? 'collapse' : 'expand'} />
       </Touchable>
       {isOpen && ids.map((id) => <ModelRow key={id} id={id} onOpen={onOpen} />)}
-    </View>
+    </Box>
   );
 }
 

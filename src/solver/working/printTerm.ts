@@ -1,4 +1,4 @@
-import { type Display, type Locale, listSeparator } from '../../text/locale';
+import { type Display, listSeparator, type Locale } from '../../text/locale';
 import type { Phrase } from '../../text/phrase';
 import { roundTo } from '../../text/printNumber';
 import { exactNumeral, type Numeral, numeralOf, roundedNumeral, shownPlaces } from './numeral';

@@ -1,7 +1,8 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Animated, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Animated, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Box } from '../../../components/primitives';
 import { space } from '../../../theme/tokens';
 import type { Lift } from './dragController';
 import type { Keyed, ListController } from './listController';
@@ -28,13 +29,13 @@ function Row<Item extends Keyed>({ item, index, pitch, renderRow, controller }: 
   const isLifted = useStore(drag.state, ({ lift }) => lift?.from === index);
   const shift = useStore(drag.state, ({ lift }) => shiftOf(index, lift));
   return (
-    <View style={[styles.slot, { height: pitch }, isLifted && styles.lifted, shift !== 0 && { top: shift * pitch }]}>
-      {isOpen && <View style={styles.actions}>{controller.renderActions(item)}</View>}
+    <Box style={[styles.slot, { height: pitch }, isLifted && styles.lifted, shift !== 0 && { top: shift * pitch }]}>
+      {isOpen && <Box style={styles.actions}>{controller.renderActions(item)}</Box>}
       <Animated.View style={[styles.face, isOpen && { transform: [{ translateX: swipe.offset }] }]}>
         {renderRow(item)}
         {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={swipe.close} style={StyleSheet.absoluteFill} />}
       </Animated.View>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { monopolyText, symbols, valueLabels } from '../../../text/strings/economics';
 import { duopolyText as text, oligopolyLabels } from '../../../text/strings/oligopoly';
-import { type Figure, type Place, pathThrough } from '../../figure/figure';
+import { type Figure, pathThrough, type Place } from '../../figure/figure';
 import { type Demand, demandPrice, demandTemplate, type Outcome, type Supply, supplySide } from '../../linear/curves';
 import { monopolyChoice, profitOf, refusesDearCosts, workMonopoly } from '../../linear/monopolist';
 import type { Options } from '../../types';
