@@ -85,7 +85,9 @@ export function printAside(value: number, { locale, decimals }: Display): string
 
 /** The fraction that a student typed, recognised by a decimal that does not end. */
 export function typedFraction(value: number): Fraction | undefined {
-  return Number(value.toPrecision(13)) === value ? undefined : nearbyFraction(value, 0, 1e6);
+  if (Number(value.toPrecision(13)) === value) return undefined;
+  // A larger denominator could match a long decimal by chance.
+  return nearbyFraction(value, 0, Math.min(1e6, Math.sqrt(1e13 / Math.abs(value))));
 }
 
 /** A student's own number in full: 0.004, or 1/3. */

@@ -96,7 +96,11 @@ export function printDerivation(symbol: string | Phrase, term: Term, display: Di
     if (!numerals.has(leaf)) numerals.set(leaf, numeralOf(leaf, display));
     return leaf.symbol ? symbolText(leaf.symbol, locale) : numerals.get(leaf)!.text;
   }).text;
-  const roundedLeaves = [...numerals.keys()].filter((leaf) => numerals.get(leaf)!.isRounded);
+  // Where operands all but cancel, digits that looked like noise decide the result.
+  const hidesDigits = term.value !== 0 && Math.abs(recompute(term, numerals) / term.value - 1) > 1e-9;
+  const roundedLeaves = [...numerals]
+    .filter(([leaf, { isRounded, value }]) => isRounded || (hidesDigits && value !== leaf.value))
+    .map(([leaf]) => leaf);
   const isExact = roundedLeaves.length === 0;
   if (!isExact) refine(term, numerals, roundedLeaves, display);
 

@@ -70,9 +70,9 @@ export const marketText = {
     'Verkäufer erhalten den Käuferpreis plus Subvention, das Angebot verschiebt sich um s nach unten.',
   ),
   twoPrices: phrase(
-    'Demand gives the price buyers pay, Pd, and supply the price sellers get, Ps.',
-    'La demanda da el precio que pagan los compradores, Pd, y la oferta el que reciben los vendedores, Ps.',
-    'Die Nachfrage liefert den Käuferpreis Pd, das Angebot den Verkäuferpreis Ps.',
+    'At that quantity, find the price buyers pay, Pd, and the price sellers get, Ps.',
+    'Con esa cantidad calculamos el precio que pagan los compradores, Pd, y el que reciben los vendedores, Ps.',
+    'Zu dieser Menge bestimmen wir den Käuferpreis Pd und den Verkäuferpreis Ps.',
   ),
   burdens: phrase(
     'Each side’s burden is how far its price has moved from the free price.',

@@ -53,6 +53,10 @@ function derivePosition(sheet: Worksheet, { demand, supply }: Country, price: Te
   };
 }
 
+function selfSufficient(sheet: Worksheet, price: Term, quantity: Term): Position {
+  return { price, demanded: sheet.derive('Qd', quantity), supplied: sheet.derive('Qs', quantity) };
+}
+
 function tariffLoss({ demand, supply }: Country, home: Position, open: Position, rise: Term): Term {
   const unbought = open.demanded.minus(home.demanded).worth(rise.value / demand.b.value);
   const consumption = HALF.times(rise).times(unbought);
@@ -109,13 +113,12 @@ function work(sheet: Worksheet): void {
   if (!wouldImport && tariff.value > 0) sheet.note(text.idleTariff);
   sheet.step(endsImports ? text.endsImports : wouldImport ? text.importPrice : text.exportPrice);
   const price = sheet.derive('P', endsImports ? importLimit : isTariffFelt ? worldPrice.plus(tariff) : worldPrice);
-  const home = derivePosition(sheet.step(text.quantities), country, price);
+  const home = closed?.price.ties(price)
+    ? selfSufficient(sheet, price, closed.quantity)
+    : derivePosition(sheet.step(text.quantities), country, price);
   const { demanded, supplied } = home;
   const gap = wouldImport ? demanded.minus(supplied) : supplied.minus(demanded);
-  const abroad = sheet.derive(
-    wouldImport ? text.imports : text.exports,
-    price.ties(importLimit) && closed ? gap.worth(0) : gap,
-  );
+  const abroad = sheet.derive(wouldImport ? text.imports : text.exports, gap);
   sheet.reportAll(
     { ...valueLabels, ...text },
     {

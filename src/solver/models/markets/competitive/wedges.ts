@@ -29,6 +29,8 @@ interface Wedge {
   reason: Wording;
   curveLabel: Wording;
   shifted: Supply;
+  /** The sellers' price from the buyers', where that loses fewer digits than reading it from supply. */
+  netOf?: (price: Term) => Term;
 }
 
 type WedgedTrade = Trade & { sellerPrice: Term };
@@ -53,7 +55,7 @@ function findTrade(market: Market, wedge: Wedge): WedgedTrade | undefined {
     return undefined;
   }
   const price = sheet.step(text.twoPrices).derive('Pd', crossingPrice(demand, wedge.shifted, quantity));
-  const sellerPrice = sheet.derive('Ps', supplyPrice(supply, quantity));
+  const sellerPrice = sheet.derive('Ps', wedge.netOf?.(price) ?? supplyPrice(supply, quantity));
   if (refusesNegativePrice(sheet, free?.price, price, sellerPrice)) return undefined;
   sheet.reportAll({ ...labels, price: labels.buyerPrice }, { quantity, price, sellerPrice });
   return { quantity, price, sellerPrice };
@@ -106,14 +108,16 @@ function settleTax(market: Market, wedge: Wedge, workPerUnit: (trade: WedgedTrad
 export function applyTax(market: Market): void {
   const tax = market.sheet.input('tax');
   const shifted = { c: market.supply.c.plus(tax), d: market.supply.d };
-  settleTax(market, { reason: text.taxWedge, curveLabel: text.taxedSupply, shifted }, () => tax);
+  const netOf = Math.abs(market.supply.c.value) > tax.value ? (price: Term): Term => price.minus(tax) : undefined;
+  settleTax(market, { reason: text.taxWedge, curveLabel: text.taxedSupply, shifted, netOf }, () => tax);
 }
 
 export function applyPercentTax(market: Market): void {
   const { sheet, supply } = market;
   const rate = sheet.input('taxRate');
   const shifted = { c: ONE.plus(rate).times(supply.c), d: ONE.plus(rate).times(supply.d) };
-  settleTax(market, { reason: text.percentWedge, curveLabel: text.taxedSupply, shifted }, ({ sellerPrice }) =>
+  const netOf = (price: Term): Term => price.over(ONE.plus(rate));
+  settleTax(market, { reason: text.percentWedge, curveLabel: text.taxedSupply, shifted, netOf }, ({ sellerPrice }) =>
     sheet.derive('t', rate.times(sellerPrice)),
   );
 }
@@ -122,7 +126,8 @@ export function applySubsidy(market: Market): void {
   const { sheet, demand, supply, free } = market;
   const subsidy = sheet.input('subsidy');
   const shifted = { c: supply.c.minus(subsidy), d: supply.d };
-  const wedge = { reason: text.subsidyWedge, curveLabel: text.subsidisedSupply, shifted };
+  const netOf = (price: Term): Term => price.plus(subsidy);
+  const wedge = { reason: text.subsidyWedge, curveLabel: text.subsidisedSupply, shifted, netOf };
   const trade = findTrade(market, wedge);
   if (!trade) return;
   const { quantity, price, sellerPrice } = trade;

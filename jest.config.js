@@ -1,0 +1,26 @@
+const PHONE_TESTS = '\\.phone\\.test\\.tsx$';
+
+function phoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.phone.test.tsx'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/phoneMocks.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots: ['<rootDir>/src', '<rootDir>/plugins'],
+      testPathIgnorePatterns: [PHONE_TESTS],
+      setupFiles: ['<rootDir>/src/testing/seed.js'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { platform: 'web' } }] },
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};

@@ -1,0 +1,39 @@
+import { readdirSync } from 'node:fs';
+
+import glyphWidths from '../../chart/glyphWidths.json';
+
+function phrasesIn(table, path) {
+  if (typeof table !== 'object') return [];
+  return 'en' in table
+    ? [{ path, ...table }]
+    : Object.entries(table).flatMap(([key, entry]) => phrasesIn(entry, `${path}.${key}`));
+}
+
+const phrases = readdirSync(__dirname)
+  .filter((file) => !file.includes('.test.'))
+  .flatMap((file) => phrasesIn(jest.requireActual(`./${file}`), file));
+
+// Names and terms that are the same in English and in another language.
+const SHARED = /^(Cournot|Nash|Budget|Capital|Version \{version\}|[A-Z]{2})$/;
+const ENGLISH_WORDS = /\b(the|and|is|of|with|than|price|each)\b/i;
+
+const slotsOf = (text) => [...new Set(text.match(/\{\w+\}/g))].sort().join();
+const withoutSlots = (text) => text.replace(/\{\w+\}/g, '');
+
+describe.each(['es', 'de'])('%s', (locale) => {
+  test('leaves no sentence in English', () => {
+    expect(phrases.length).toBeGreaterThan(500);
+    const isEnglish = (entry) =>
+      (entry[locale] === entry.en && !SHARED.test(entry.en)) || ENGLISH_WORDS.test(withoutSlots(entry[locale]));
+    expect(phrases.filter(isEnglish).map(({ path }) => path)).toEqual([]);
+  });
+
+  test('fills the same slots as English', () => {
+    expect(phrases.filter((entry) => slotsOf(entry[locale]) !== slotsOf(entry.en)).map(({ path }) => path)).toEqual([]);
+  });
+});
+
+test('the bundled fonts hold every character of every string', () => {
+  const characters = new Set(phrases.flatMap(({ en, es, de }) => [...en, ...es, ...de]));
+  expect([...characters].filter((character) => !(character in glyphWidths))).toEqual([]);
+});
