@@ -46,6 +46,7 @@
           border: 0 solid;
         }
         .words {
+          text-align: start;
           white-space: pre-wrap;
           overflow-wrap: break-word;
           min-width: 0;

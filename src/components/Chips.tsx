@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: space.sm,
     borderRadius: corner.round,
     borderWidth: 1,
     borderColor: line.strong,

@@ -22,9 +22,11 @@ export function Page({ actions, children, ...header }: PageProps): ReactElement 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <Wash colours={BACKDROP} towards="bottom right" />
-      <Box style={styles.purpleDisc} />
-      <Box style={styles.cyanDisc} />
-      <Box style={styles.greenDisc} />
+      <Box style={styles.discs}>
+        <Box style={styles.purpleDisc} />
+        <Box style={styles.cyanDisc} />
+        <Box style={styles.greenDisc} />
+      </Box>
       <Header {...header} />
       <Box style={styles.body}>
         {children}
@@ -58,7 +60,8 @@ export const pageStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden', backgroundColor: surface.page },
+  page: { flex: 1, backgroundColor: surface.page },
+  discs: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   purpleDisc: { ...disc(280, tints.third.outline, 0.06), top: -40, right: -70 },
   cyanDisc: { ...disc(160, tints.info.text, 0.04), top: '36%', left: -70 },
   greenDisc: { ...disc(200, tints.action.text, 0.03), bottom: 30, left: -40 },

@@ -2,6 +2,7 @@ import { type BottomTabScreenProps, createBottomTabNavigator } from '@react-navi
 import { DarkTheme, NavigationContainer, StackActions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { deferred } from '../components/deferred';
@@ -12,7 +13,7 @@ import type { StackProps, StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 // On the web this takes the tabs that are not in view out of the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const later = deferred(() => import('./laterScreens'));
 const FormScreen = later.component((screens) => screens.FormScreen);

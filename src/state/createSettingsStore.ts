@@ -8,7 +8,6 @@ import { shellText } from '../text/strings/shell';
 import { showFailure, showWriteFailure } from './toasts';
 
 export interface SettingsState extends Settings {
-  isLoaded: boolean;
   load: () => Promise<void>;
   change: (settings: Partial<Settings>) => Promise<void>;
 }
@@ -43,11 +42,7 @@ export function createSettingsStore(
 
     return {
       ...settingsFrom({}, deviceLocale),
-      isLoaded: false,
-      async load() {
-        await inTurn(read).catch(() => showFailure(shellText.settingsUnreadable));
-        set({ isLoaded: true });
-      },
+      load: () => inTurn(read).catch(() => showFailure(shellText.settingsUnreadable)),
       change(settings) {
         unwritten = { ...unwritten, ...settings };
         set(settings);

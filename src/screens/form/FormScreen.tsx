@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -17,6 +17,7 @@ import { FormActions } from './FormActions';
 import { FormSession, SessionContext } from './formSession';
 import { ParamFields } from './ParamFields';
 import { PayoffEditor } from './PayoffEditor';
+import { withdrawOffer } from './replaceDraft';
 
 export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElement {
   const { modelId, savedKey } = route.params;
@@ -25,6 +26,8 @@ export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElem
   const session = useMemo(() => new FormSession(draftStoreFor(model, savedKey)), [model, savedKey]);
   const options = useStore(session.drafts, ({ draft }) => draft.options);
   const equations = model.equations(options).map((equation) => write(equation, display));
+  useEffect(() => navigation.addListener('blur', withdrawOffer), [navigation]);
+  useEffect(() => withdrawOffer, []);
   const { attachScroller, attachContent } = session;
   return (
     <SessionContext value={session}>

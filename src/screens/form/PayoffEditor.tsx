@@ -102,26 +102,19 @@ export function PayoffEditor(): ReactElement {
   return (
     <>
       <Card>
-        <Box style={styles.sizes}>
-          <Box style={styles.size}>
+        {(['rows', 'columns'] as const).map((side) => (
+          <Box key={side} style={styles.size}>
+            <Words style={styles.sizeLabel}>{text[side][locale]}</Words>
             <Chips
-              title={text.rows[locale]}
+              title={text[side][locale]}
+              showsTitle={false}
               chips={SIZES}
-              selected={rows}
-              onSelect={(count) => change({ rows: count })}
-              testIDPrefix="rows"
+              selected={{ rows, columns }[side]}
+              onSelect={(count) => change({ [side]: count })}
+              testIDPrefix={side}
             />
           </Box>
-          <Box style={styles.size}>
-            <Chips
-              title={text.columns[locale]}
-              chips={SIZES}
-              selected={columns}
-              onSelect={(count) => change({ columns: count })}
-              testIDPrefix="columns"
-            />
-          </Box>
-        </Box>
+        ))}
         <Toggle
           testID="constant-sum"
           label={text.constantSum[locale]}
@@ -150,8 +143,8 @@ const input = {
 } as const;
 
 const styles = StyleSheet.create({
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },
-  size: { flexGrow: 1, minWidth: 152 },
+  size: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  sizeLabel: { ...type.label, flex: 1 },
   grid: { paddingHorizontal: space.sm },
   advice: { ...type.caption, paddingHorizontal: space.sm },
   name: { ...input, borderColor: line.strong, backgroundColor: surface.raised, fontFamily: face.bold, fontSize: 13 },

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { FormulaStrip } from '../../components/FormulaStrip';
@@ -41,7 +41,9 @@ const StepView = memo(function StepView({ number, reason, formulas }: StepViewPr
 
 export function StepsCard({ result }: StepsCardProps): ReactElement {
   const title = resultText.steps[useLocale()];
-  const columns = Math.floor((useContentWidth() - PADDING_AROUND_FORMULA) / MONO_WIDTH);
+  const columns = Math.floor(
+    (useContentWidth() - PADDING_AROUND_FORMULA) / (MONO_WIDTH * useWindowDimensions().fontScale),
+  );
   const [isOpen, setOpen] = useState(false);
   return (
     <Card style={styles.card}>

@@ -100,8 +100,8 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm, padding: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  panel: { gap: space.sm, padding: space.xs },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingHorizontal: space.xs },
   words: { flex: 1 },
   value: {
     ...type.title,

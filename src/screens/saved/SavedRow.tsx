@@ -10,7 +10,7 @@ import type { SavedEntry, SavedProblem } from '../../storage/savedRecords';
 import type { Display, Locale } from '../../text/locale';
 import { translate } from '../../text/phrase';
 import { printDate } from '../../text/printDate';
-import { printValue } from '../../text/printNumber';
+import { printFixed } from '../../text/printNumber';
 import { savedText as text, statusText } from '../../text/strings/screens';
 import { corner, line, space, surface, tints } from '../../theme/tokens';
 import { type } from '../../theme/typography';
@@ -39,7 +39,9 @@ function detailsOf(problem: SavedProblem, display: Display): string[][] {
   const [answer] = status === 'ok' || status === 'corner' ? headline : [];
   return [
     [findModel(problem.modelId)!.title[locale], `\u00a0· ${printDate(new Date(problem.createdAt), locale)}`],
-    answer ? [answer.label, `: ${printValue(answer.value, display)}`] : [statusText[status][locale], ''],
+    typeof answer?.value === 'number'
+      ? [answer.label, `: ${printFixed(answer.value, display)}`]
+      : [answer?.value ?? statusText[status][locale], ''],
   ];
 }
 
@@ -112,6 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   words: { flex: 1, marginRight: -space.sm },
+  // A title in right-to-left script still lines up with the rest.
   title: { ...type.strong, textAlign: 'left' },
   detail: { flexDirection: 'row' },
   soft: { flexShrink: 1 },

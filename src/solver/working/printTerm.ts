@@ -34,8 +34,11 @@ function joinProduct(left: Piece, right: Piece): string {
 
 function join(operator: Operator, left: Piece, right: Piece, locale: Locale): Piece {
   switch (operator) {
-    case '+':
-      return { text: `${bracket(left, SUM)} + ${bracket(right, SUM)}`, binding: SUM };
+    case '+': {
+      // Two differences that are added, such as the sides of a trapezoid, keep their brackets.
+      const needed = right.binding === SUM ? PRODUCT : SUM;
+      return { text: `${bracket(left, needed)} + ${bracket(right, needed)}`, binding: SUM };
+    }
     case '−':
       return { text: `${bracket(left, SUM)} − ${bracket(right, PRODUCT)}`, binding: SUM };
     case '×':

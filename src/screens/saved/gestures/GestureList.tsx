@@ -32,7 +32,9 @@ export function GestureList<Item extends Keyed>(props: GestureListProps<Item>): 
   const [controller] = useState(() => new ListController(props));
   useLayoutEffect(() => controller.follow(props));
   const { geometry, drag, swipe, gesture, attachList, attachSurface } = controller;
-  const liftedIndex = useStore(drag.state, ({ lift }) => lift?.from);
+  // Rendering at each new place also makes the list mount rows, which it otherwise leaves to idle time that a drag denies.
+  const { lift } = useStore(drag.state);
+  const liftedIndex = lift?.from;
   const pitch = rowHeight + ROW_GAP;
   return (
     <GestureHandlerRootView style={[styles.fill, pageStyles.column]}>

@@ -37,8 +37,11 @@ export class DragController {
 
   // Bound methods, as in SwipeController.
   readonly gesture = Gesture.Pan()
+    .withTestId('drag')
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
+    .failOffsetX([-10, 10])
+    .failOffsetY([-10, 10])
     .onStart(this.lift.bind(this))
     .onUpdate(this.carry.bind(this))
     .onEnd(this.drop.bind(this));

@@ -1,7 +1,7 @@
 const TAP_SLOP = 10;
 
-/** Keeps the browser from scrolling under a lifted row, and from clicking at the end of a swipe or a drag. */
-export function guardTouches(list: HTMLElement | null, isLifted: () => boolean): (() => void) | undefined {
+/** Keeps the browser from scrolling or flinging during a swipe or a drag, and from clicking at its end. */
+export function guardTouches(list: HTMLElement | null, isInGesture: () => boolean): (() => void) | undefined {
   if (!list) return undefined;
   const stop = new AbortController();
   const listening = { signal: stop.signal, capture: true, passive: false };
@@ -9,13 +9,23 @@ export function guardTouches(list: HTMLElement | null, isLifted: () => boolean):
   let wasGesture = false;
 
   const holdStill = (event: Event): void => {
-    if (isLifted() && event.cancelable) event.preventDefault();
+    if (isInGesture() && event.cancelable) event.preventDefault();
   };
   list.addEventListener('touchmove', holdStill, listening);
+  // A long drag unmounts the row that it began on. Touch events still go there, and pointer events must not.
+  list.addEventListener(
+    'touchstart',
+    ({ target }) => target?.addEventListener('touchmove', holdStill, listening),
+    listening,
+  );
+  window.addEventListener('pointermove', ({ pointerId }) => isInGesture() && list.setPointerCapture(pointerId), {
+    signal: stop.signal,
+  });
+  list.addEventListener('lostpointercapture', (event) => isInGesture() && event.stopPropagation(), listening);
   list.addEventListener('pointerdown', ({ x, y }) => (pressedAt = { x, y }), listening);
   list.addEventListener(
     'pointerup',
-    ({ x, y }) => (wasGesture = isLifted() || Math.hypot(x - pressedAt.x, y - pressedAt.y) > TAP_SLOP),
+    ({ x, y }) => (wasGesture = isInGesture() || Math.hypot(x - pressedAt.x, y - pressedAt.y) > TAP_SLOP),
     listening,
   );
   // A click from the keyboard has a detail of 0.

@@ -37,7 +37,7 @@ export class ListController<Item extends Keyed> {
 
   readonly attachList: RefCallback<FlatList<Item>> = (list) => void (this.list = list);
   readonly attachSurface: RefCallback<View> = (surface) =>
-    guardTouches(surface, () => this.drag.state.getState().lift !== undefined);
+    guardTouches(surface, () => this.swipe.isSliding || this.drag.state.getState().lift !== undefined);
 
   follow(props: GestureListProps<Item>): void {
     this.props = props;

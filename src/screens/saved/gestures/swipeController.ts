@@ -12,6 +12,7 @@ const FLING_SECONDS = 0.1;
 export class SwipeController {
   readonly open = createStore<{ key?: string }>(() => ({}));
   readonly offset = new Animated.Value(0);
+  isSliding = false;
   private touchedAt = 0;
   private restsAt = 0;
 
@@ -19,6 +20,7 @@ export class SwipeController {
 
   // Bound methods, because the worklets plugin would turn inline callbacks into worklets, which have no `this`.
   readonly gesture = Gesture.Pan()
+    .withTestId('swipe')
     .runOnJS(true)
     .activeOffsetX([-12, 12])
     .failOffsetY([-12, 12])
@@ -36,6 +38,7 @@ export class SwipeController {
   }
 
   private start(): void {
+    this.isSliding = true;
     const key = this.keyAt(this.touchedAt);
     if (key !== this.open.getState().key) this.restsAt = 0;
     this.offset.setValue(this.restsAt);
@@ -47,6 +50,7 @@ export class SwipeController {
   }
 
   private release({ translationX, velocityX }: PanEvent): void {
+    this.isSliding = false;
     const heading = this.restsAt + translationX + velocityX * FLING_SECONDS;
     const opensPast = -ACTIONS_WIDTH * (this.restsAt === 0 ? 0.25 : 0.75);
     this.slideTo(heading < opensPast ? -ACTIONS_WIDTH : 0);

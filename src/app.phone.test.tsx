@@ -1,0 +1,112 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { App } from '../App';
+import { catalogue } from './solver';
+import * as solver from './solver/solve';
+import { useSaved } from './state/saved';
+import { MARKET } from './testing/savedFixtures';
+
+const press = async (...testIds) => {
+  for (const testId of testIds) fireEvent.press(await screen.findByTestId(testId, {}, { timeout: 30_000 }));
+};
+const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
+
+async function openModel({ id, name }) {
+  fireEvent.changeText(await screen.findByTestId('search'), name);
+  await press(`model-${id}`);
+  await screen.findByTestId('solve', {}, { timeout: 30_000 });
+}
+
+async function openSavedWith(...titles) {
+  for (const title of [...titles].reverse()) await useSaved.getState().add(title, title, MARKET);
+  render(<App />);
+  await press('tab-saved');
+  await screen.findAllByTestId('saved-row', {}, { timeout: 30_000 });
+}
+
+const storedTitles = async () => JSON.parse((await AsyncStorage.getItem('saved'))!).map(({ title }) => title);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await useSaved.getState().removeAll();
+});
+afterEach(() => jest.clearAllTimers());
+
+test('a typed market is solved, announced, moved by a screen reader and saved', async () => {
+  render(<App />);
+  await openModel(catalogue[0]);
+  for (const [key, text] of Object.entries({ a: '100', b: '2', c: '20', d: '1' }))
+    fireEvent.changeText(screen.getByTestId(`field-${key}`), text);
+  fireEvent(screen.getByTestId('field-c'), 'focus');
+  await press('key-minus', 'solve');
+  expect(await screen.findByTestId('value-quantity')).toHaveTextContent('40.00');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Quantity: 40.00. Price: 20.00.');
+
+  fireEvent(screen.getByTestId('what-if'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await settle();
+  expect(screen.getByTestId('what-if-value')).toHaveTextContent('1.05');
+  await press('what-if-reset', 'save');
+  fireEvent.changeText(screen.getByTestId('title-input'), 'HW3 Q1');
+  await press('title-confirm');
+  await settle();
+  expect(JSON.parse((await AsyncStorage.getItem('saved'))!)).toMatchObject([
+    { title: 'HW3 Q1', inputs: { c: -20, d: 1 } },
+  ]);
+});
+
+test('every model’s example renders, and only finite numbers reach the native chart', async () => {
+  render(<App />);
+  for (const model of catalogue) {
+    await openModel(model);
+    await press('example', 'solve', 'steps-toggle');
+    const paths = screen.root.findAll(({ type }) => type === ('RNSVGPath' as never)).map(({ props }) => props.d);
+    expect([model.id, paths.length > 0]).toEqual([model.id, model.hasChart]);
+    expect(paths.join('')).toMatch(/^[MLZ\d. ]*$/);
+    await press('back', 'back');
+  }
+});
+
+test('a row is dragged to a new place, and another is swiped open and deleted', async () => {
+  await openSavedWith('a', 'b', 'c');
+  const drag: any = getByGestureTestId('drag').handlers;
+  act(() => drag.onStart({ y: 40 }));
+  act(() => drag.onUpdate({ y: 300 }));
+  act(() => drag.onEnd({ y: 300 }, true));
+  await settle();
+  expect(await storedTitles()).toEqual(['b', 'c', 'a']);
+
+  const swipe: any = getByGestureTestId('swipe').handlers;
+  act(() => swipe.onBegin({ y: 40 }));
+  act(() => swipe.onStart({}));
+  act(() => swipe.onEnd({ translationX: -120, velocityX: 0 }));
+  await press('row-delete');
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(await storedTitles()).toEqual(['c', 'a']);
+});
+
+test('a long list solves only the rows near the view', async () => {
+  const solve = jest.spyOn(solver, 'solve');
+  await openSavedWith(...Array.from({ length: 60 }, (_, index) => `problem ${index}`));
+  expect(within(screen.getAllByTestId('saved-row')[0]).getByText(': 30.00')).toBeTruthy();
+  expect(solve.mock.calls.length).toBeGreaterThan(0);
+  expect(solve.mock.calls.length).toBeLessThan(20);
+  solve.mockRestore();
+});
+
+test('after a crash there is a way back, and the draft is still there', async () => {
+  render(<App />);
+  await openModel(catalogue[1]);
+  await press('example');
+  const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(catalogue[1], 'work').mockImplementation(() => {
+    throw new Error('a fault in a model');
+  });
+  await press('solve');
+  [broken, silenced].forEach((spy) => spy.mockRestore());
+  fireEvent.press(screen.getByText('Back to the topics'));
+  await openModel(catalogue[1]);
+  expect(screen.getByTestId('field-a')).toHaveDisplayValue('100');
+});

@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+
+import { catalogue, findModel, isSolvable } from '../solver';
+import { extremeNumber, problemsOf } from '../testing/problems';
+import { LOCALES } from '../text/locale';
+import { blankDraft, draftFromProblem, draftIn } from './draft';
+import { readDraft } from './readDraft';
+
+function read(modelId, fields) {
+  const model = findModel(modelId)!;
+  const blank = blankDraft(model, 'en');
+  return readDraft(model, { ...blank, ...fields, options: { ...blank.options, ...fields.options } });
+}
+
+test('an empty field is blamed only once it has been left, and a bad one at once', () => {
+  const { problem, errors } = read('competitive-market', { texts: { b: '-4', c: '1..2' }, left: { a: true } });
+  expect(problem).toBeUndefined();
+  expect(errors).toEqual({
+    a: 'This value is required.',
+    b: expect.stringContaining('Type 4'),
+    c: expect.stringContaining('one number'),
+  });
+});
+
+test('unreadable text in an optional field is an error, not an empty field', () => {
+  expect(read('cournot', { texts: { a: '10', b: '1', c1: 'abc' } })).toMatchObject({
+    problem: undefined,
+    errors: { c1: expect.any(String) },
+  });
+});
+
+test('text typed for another option is kept out of the problem', () => {
+  const texts = { a: '100', b: '2', c: '10', d: '1', tax: 'oops', quota: '5' };
+  expect(read('competitive-market', { texts, options: { policy: 'quota' } }).problem!.inputs).toEqual({
+    a: 100,
+    b: 2,
+    c: 10,
+    d: 1,
+    quota: 5,
+  });
+});
+
+test('inputs that do not fit together are named at a field', () => {
+  const texts = { w1: '10', p1: '30%', w2: '20', p2: '1/2' };
+  expect(read('insurance', { texts, options: { risk: 'lottery' } }).errors).toEqual({
+    p2: expect.stringContaining('add up to 0.8'),
+  });
+});
+
+test('a constant sum fills in player 2', () => {
+  const texts = {
+    sum: '100',
+    'payoff-0-0-0': '99.9',
+    'payoff-0-1-0': '1/3',
+    'payoff-1-0-0': '-5',
+    'payoff-1-1-0': '0',
+  };
+  const { problem, derived } = read('static-game', { texts, isConstantSum: true });
+  expect(Object.values(derived)).toEqual(['0.1', '299/3', '105', '100']);
+  expect(problem!.payoffs![0][0]).toEqual([99.9, 0.1]);
+});
+
+test.each(catalogue)('a problem of $id comes back from its form unchanged, across a change of language', (model) => {
+  const locales = fc.constantFrom(...LOCALES);
+  fc.assert(
+    fc.property(problemsOf(model.id, extremeNumber).filter(isSolvable), locales, locales, (problem, from, to) => {
+      const { inputs, payoffs } = readDraft(model, draftIn(draftFromProblem(model, problem, from), model, to)).problem!;
+      expect(JSON.stringify({ inputs, payoffs })).toBe(
+        JSON.stringify({ inputs: problem.inputs, payoffs: problem.payoffs }),
+      );
+    }),
+    { numRuns: 40 },
+  );
+});

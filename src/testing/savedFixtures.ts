@@ -1,0 +1,37 @@
+import { createSavedStore } from '../state/createSavedStore';
+import { useToasts } from '../state/toasts';
+import { createMemoryStore } from '../storage/memoryStore';
+
+export const MARKET = { modelId: 'competitive-market', inputs: { a: 100, b: 2, c: 10, d: 1 } };
+
+export function record(id: string, order: number, fields = {}) {
+  const date = '2027-01-01T12:00:00.000Z';
+  return { ...MARKET, id, title: id, createdAt: date, updatedAt: date, order, ...fields };
+}
+
+export function storageWith(...ids: string[]) {
+  return createMemoryStore({ saved: JSON.stringify(ids.map((id, order) => record(id, order))) });
+}
+
+export function storedList(storage) {
+  return JSON.parse(storage.contents.get('saved') ?? '[]');
+}
+
+export function storedTitles(storage) {
+  return storedList(storage).map((item) => item?.title);
+}
+
+/** The saved list as it is after starting the app on this storage. */
+export async function launch(storage) {
+  const store = createSavedStore(storage);
+  await store.getState().load();
+  return {
+    ...store.getState(),
+    state: store.getState,
+    shown: () => store.getState().entries.map(({ problem }) => problem?.title),
+  };
+}
+
+export function toast() {
+  return useToasts.getState().current?.message.en;
+}
