@@ -113,6 +113,7 @@ export class App {
 /** Every test also fails if the page throws, logs an error, or sends a request anywhere but to its own origin. */
 export const test = base.extend<{ app: App }, { url: string }>({
   url: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const host = await hostFolder('dist', '/some/path/');
       await provide(host.url);

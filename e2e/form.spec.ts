@@ -89,3 +89,19 @@ test('a game keeps its payoffs and names through resizing, a constant sum and a 
   await expect(app.find('constant-sum')).toBeChecked();
   await expect(app.find('payoff-0-0-0')).toHaveValue('1/3');
 });
+
+test('the system’s back closes a dialog, and then goes back one screen at a time', async ({ app, page }) => {
+  await app.solve('competitive-market', CHECK_1);
+  await app.tap('save');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  for (const [leaves, shows] of [
+    ['title-input', 'save'],
+    ['save', 'solve'],
+    ['solve', 'search'],
+  ]) {
+    await page.waitForFunction(() => history.state?.isSpare);
+    await page.evaluate(() => history.back());
+    await expect(app.find(leaves)).toHaveCount(0);
+    await expect(app.find(shows)).toBeVisible();
+  }
+});

@@ -134,3 +134,15 @@ test('two browser tabs keep each other’s saves', async ({ app, context, url })
   await other.saveAs('Two');
   await expect.poll(() => app.storedTitles()).toEqual(['Two', 'One']);
 });
+
+test('Edit resumes an unfinished edit, but not once the problem has changed', async ({ app }) => {
+  await app.launch({ saved: three });
+  await app.tap('tab-saved', 'row-menu', 'row-edit');
+  await app.type({ a: '130' });
+  await app.tap('back', 'row-menu', 'row-edit');
+  await expect(app.find('field-a')).toHaveValue('130');
+  await app.tap('back', 'saved-row');
+  await app.find('what-if').press('End');
+  await app.tap('save', 'title-confirm', 'back', 'row-menu', 'row-edit');
+  await expect(app.find('field-d')).toHaveValue('2.5');
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { catalogue, solve } from '../solver';
 import { expectNear, extremeNumber, problemsOf, textbookNumber } from '../testing/problems';

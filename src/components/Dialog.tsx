@@ -14,12 +14,12 @@ interface DialogProps {
   title: string;
   explanation?: string;
   onClose: () => void;
-  onShow?: () => void;
+
   children: ReactNode;
 }
 
 /** Shown while it is mounted. Cancel, the backdrop and the system's back all close it. */
-export function Dialog({ title, explanation, onClose, onShow, children }: DialogProps): ReactElement {
+export function Dialog({ title, explanation, onClose, children }: DialogProps): ReactElement {
   const locale = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -29,7 +29,7 @@ export function Dialog({ title, explanation, onClose, onShow, children }: Dialog
       navigationBarTranslucent
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
-      onShow={onShow}
+
       aria-label={title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

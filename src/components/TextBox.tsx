@@ -13,7 +13,8 @@ export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBox
   const [isFocused, setFocused] = useState(false);
   return (
     <TextInput
-      selectTextOnFocus
+      // The selection comes a moment after the focus, so it must not be asked for while typing may have begun.
+      selectTextOnFocus={!isFocused && !!props.value}
       autoComplete="off"
       autoCorrect={false}
       keyboardAppearance="dark"

@@ -1,5 +1,5 @@
 import { type BottomTabScreenProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer, StackActions } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
@@ -11,6 +11,7 @@ import { TopicsScreen } from '../screens/topics/TopicsScreen';
 import { motion, surface } from '../theme/tokens';
 import type { StackProps, StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useSystemBack } from './useSystemBack';
 
 // On the web this takes the tabs that are not in view out of the focus order.
 if (Platform.OS === 'web') enableScreens();
@@ -77,9 +78,11 @@ function closeUneditedProblem({ navigation }: Pick<BottomTabScreenProps<TabRoute
 }
 
 export function Tabs(): ReactElement {
+  const container = useNavigationContainerRef<TabRoutes>();
+  useSystemBack(container);
   useEffect(preload, []);
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={container} theme={THEME} documentTitle={{ enabled: false }}>
       <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="solve" component={SolveStack} />
         <Tab.Screen name="saved" component={SavedStack} listeners={closeUneditedProblem} />

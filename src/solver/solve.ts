@@ -59,7 +59,7 @@ export function isSolvable(problem: Problem): boolean {
 
 export function solve(problem: Problem, shown?: { locale: string; decimals: number }): Result {
   const display: Display = {
-    locale: closestLocale(shown?.locale ?? 'en'),
+    locale: closestLocale(String(shown?.locale)),
     decimals: isDecimalsSetting(shown?.decimals) ? shown.decimals : DEFAULT_DECIMALS,
   };
   const model = findModel(problem?.modelId);

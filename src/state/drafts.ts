@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ModelDef } from '../solver';
-import { blankDraft, type Draft, draftIn } from './draft';
+import type { ModelDef, Problem } from '../solver';
+import { blankDraft, type Draft, draftFromProblem, draftIn } from './draft';
 import { type DraftReading, readDraft } from './readDraft';
 import { useSettings } from './settings';
 
@@ -9,6 +9,8 @@ export interface DraftState {
   model: ModelDef;
   draft: Draft;
   reading: DraftReading;
+  /** The saved problem that an edit began with, as JSON. */
+  startedFrom?: string;
   change: (fields: Partial<Draft>) => void;
   type: (key: string, text: string) => void;
   leave: (key: string) => void;
@@ -40,10 +42,21 @@ function createDraftStore(model: ModelDef, initial: Draft): DraftStore {
   }));
 }
 
-/** The draft of a model's new problem, or of an edit to a saved one. `initial` counts only if there is none yet. */
-export function draftStoreFor(model: ModelDef, savedKey?: string, initial?: Draft): DraftStore {
+/** The draft of a model's new problem, or of an edit to a saved one. */
+export function draftStoreFor(model: ModelDef, savedKey?: string): DraftStore {
   const key = `${model.id} ${savedKey ?? ''}`;
-  if (!stores.has(key))
-    stores.set(key, createDraftStore(model, initial ?? blankDraft(model, useSettings.getState().locale)));
+  if (!stores.has(key)) stores.set(key, createDraftStore(model, blankDraft(model, useSettings.getState().locale)));
   return stores.get(key)!;
+}
+
+export function startEditing(model: ModelDef, savedKey: string | undefined, problem: Problem): void {
+  const store = draftStoreFor(model, savedKey);
+  store.setState({ startedFrom: JSON.stringify(problem) });
+  store.getState().change(draftFromProblem(model, problem, useSettings.getState().locale));
+}
+
+/** Picks up an unfinished edit, unless the saved problem has changed since it began. */
+export function resumeEditing(model: ModelDef, savedKey: string, problem: Problem): void {
+  if (draftStoreFor(model, savedKey).getState().startedFrom !== JSON.stringify(problem))
+    startEditing(model, savedKey, problem);
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { TextBox } from '../../components/TextBox';
 import { useDraft, useSession } from './formSession';
@@ -24,7 +24,8 @@ export function DraftInput({ fieldKey: key, defaultName, ...props }: DraftInputP
       {...props}
       {...(isNumber && {
         inputMode: 'decimal',
-        enterKeyHint: 'next',
+        // On iOS a return key would add a toolbar to the keypad, which repeats our own Next.
+        enterKeyHint: Platform.OS === 'ios' ? undefined : 'next',
         blurOnSubmit: false,
         onSubmitEditing: () => session.focusAfter(key),
       })}

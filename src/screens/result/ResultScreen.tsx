@@ -5,14 +5,13 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useSavedTitle } from '../../hooks/useSavedTitle';
 import type { StackProps } from '../../navigation/routes';
 import { findModel } from '../../solver';
-import { draftFromProblem } from '../../state/draft';
-import { draftStoreFor } from '../../state/drafts';
+import { startEditing } from '../../state/drafts';
 import { topicNames } from '../../text/strings/modelIndex';
 import { ResultActions } from './ResultActions';
 import { ResultBody } from './ResultBody';
 import { vary } from './useWhatIf';
 
-export function ResultScreen({ navigation, route }: StackProps<'Result'>): ReactElement {
+function ResultPage({ navigation, route }: StackProps<'Result'>): ReactElement {
   const { problem, savedKey } = route.params;
   const display = useDisplay();
   const model = findModel(problem.modelId)!;
@@ -21,10 +20,7 @@ export function ResultScreen({ navigation, route }: StackProps<'Result'>): React
 
   const edit = (): void => {
     const cameFromForm = navigation.getState().routes.some(({ name }) => name === 'Form');
-    if (!cameFromForm)
-      draftStoreFor(model, savedKey)
-        .getState()
-        .change(draftFromProblem(model, problem, display.locale));
+    if (!cameFromForm) startEditing(model, savedKey, problem);
     navigation.popTo('Form', { modelId: model.id, savedKey });
   };
   return (
@@ -37,4 +33,9 @@ export function ResultScreen({ navigation, route }: StackProps<'Result'>): React
       <ResultBody model={model} original={problem} settled={settled} onSettle={setInputs} display={display} />
     </Page>
   );
+}
+
+/** A quick second tap on another saved row changes this route's problem, and the slider's inputs must go with it. */
+export function ResultScreen(props: StackProps<'Result'>): ReactElement {
+  return <ResultPage key={props.route.params.savedKey} {...props} />;
 }

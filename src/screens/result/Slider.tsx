@@ -49,7 +49,8 @@ export function Slider({ label, stops, value, valueText, onChange, onDragChange 
       ref={claimTouches}
       testID="what-if"
       accessible
-      role="slider"
+      // iOS gives the adjustable trait for this name alone, and not for role="slider".
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

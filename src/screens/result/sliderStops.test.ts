@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { catalogue, isParam, isSolvable } from '../../solver';
 import { extremeNumber, problemsOf } from '../../testing/problems';

@@ -11,8 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { StackProps } from '../../navigation/routes';
 import { findModel } from '../../solver';
-import { draftFromProblem } from '../../state/draft';
-import { draftStoreFor } from '../../state/drafts';
+import { resumeEditing } from '../../state/drafts';
 import { useSaved } from '../../state/saved';
 import { problemOf, type SavedEntry } from '../../storage/savedRecords';
 import type { Locale } from '../../text/locale';
@@ -60,7 +59,7 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
   );
   const edit = ({ key, problem }: SavedEntry): void => {
     const model = findModel(problem!.modelId)!;
-    draftStoreFor(model, key, draftFromProblem(model, problem!, locale));
+    resumeEditing(model, key, problemOf(problem!));
     navigation.navigate('Form', { modelId: model.id, savedKey: key });
   };
 

@@ -32,7 +32,7 @@ export function constantCost(c: Term): Supply {
   return { c, d: ZERO };
 }
 
-function marginalRevenue({ a, b }: Demand): Demand {
+export function marginalRevenue({ a, b }: Demand): Demand {
   return { a, b: TWO.times(b) };
 }
 

@@ -15,8 +15,7 @@ export function shareOf(weight: Term, { alpha, beta }: Weights): Term {
 
 /** The amount of a good that a budget buys when the good takes its share. */
 export function spend(weight: Term, weights: Weights, budget: Term, price?: Term): Term {
-  const spent = shareOf(weight, weights).times(budget);
-  return price ? spent.over(price) : spent;
+  return shareOf(weight, weights).times(price ? budget.over(price) : budget);
 }
 
 /** The formula, with its value found through its logarithm where a factor alone is out of range. */

@@ -16,6 +16,7 @@ const MAX_EXTRA_PLACES = 16;
 interface Piece {
   text: string;
   binding: number;
+  isQuotient?: boolean;
 }
 
 function bracket({ text, binding }: Piece, needed: number): string {
@@ -29,7 +30,9 @@ function leafPiece(text: string): Piece {
 
 function joinProduct(left: Piece, right: Piece): string {
   const isCoefficient = /^\d$/.test(left.text) && /^[a-zα-ω]/i.test(right.text) && !right.text.includes('(');
-  return `${bracket(left, PRODUCT)}${isCoefficient ? '' : ' × '}${bracket(right, PRODUCT)}`;
+  return [left, right]
+    .map((factor) => bracket(factor, factor.isQuotient ? POWER : PRODUCT))
+    .join(isCoefficient ? '' : ' × ');
 }
 
 function join(operator: Operator, left: Piece, right: Piece, locale: Locale): Piece {
@@ -47,6 +50,7 @@ function join(operator: Operator, left: Piece, right: Piece, locale: Locale): Pi
       return {
         text: `${bracket(left, left.text.includes('/') ? POWER : PRODUCT)} / ${bracket(right, POWER)}`,
         binding: PRODUCT,
+        isQuotient: true,
       };
     case '^':
       return { text: bracket(left, ATOM) + (right.text === '2' ? '²' : `^${bracket(right, ATOM)}`), binding: POWER };

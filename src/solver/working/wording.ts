@@ -59,11 +59,12 @@ export function math(literals: TemplateStringsArray, ...slots: Wording[]): Wordi
 }
 
 /** A sum such as "120 − 4P" as one would write it: signs folded in, no zero terms, no coefficient 1. */
-export function polynomial(...terms: [coefficient: Term, variable?: string][]): Wording {
+export function polynomial(...terms: [coefficient: Term, variable?: Wording][]): Wording {
   return (pen) => {
     let text = '';
-    for (const [coefficient, variable = ''] of terms) {
+    for (const [coefficient, wording = ''] of terms) {
       if (coefficient.value === 0) continue;
+      const variable = write(wording, pen);
       const isNegative = coefficient.value < 0;
       const leaf = coefficient.kind === 'negate' ? coefficient.left! : coefficient;
       let size = write(leaf.worth(Math.abs(leaf.value)), pen);

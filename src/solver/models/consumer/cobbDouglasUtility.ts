@@ -3,7 +3,7 @@ import { defineModel } from '../../model';
 import { EXPONENT, param } from '../../params';
 import type { Options } from '../../types';
 import { combine } from '../../working/term';
-import { math } from '../../working/wording';
+import { math, polynomial } from '../../working/wording';
 import { contourThrough, levelOf, shareOf, spend, type Weights } from '../cobbDouglas';
 import { choiceModel } from './choice/choiceModel';
 import type { Family } from './choice/family';
@@ -17,7 +17,7 @@ function family(weights: Weights, { utilityForm }: Options): Family {
       sheet.step(
         text.tangency,
         math`${symbols.substitutionRate} = (α/β)(y/x) = px/py`,
-        math`${alpha.over(beta)} × y/x = ${px.over(py)}`,
+        math`${polynomial([alpha.over(beta), '(y/x)'])} = ${px.over(py)}`,
       ),
     demand: ({ income, px, py }) => ({ x: spend(alpha, weights, income, px), y: spend(beta, weights, income, py) }),
     utility: ({ x, y }) =>

@@ -35,14 +35,17 @@ export function midpointModel({ letter, before, after, sign }: Cause): Omit<Mode
       after,
       param('q2', 'Q₂', text.secondQuantity, ZERO_OR_MORE, UNITS),
     ],
-    equations: () => [`ε = %ΔQ / %Δ${letter}`],
+    equations: () => [`ε = (ΔQ/Q) / (Δ${letter}/${letter})`],
     check(inputs) {
       if (isTie(inputs[before.key], inputs[after.key])) return { key: after.key, message: text.noChange };
       return inputs.q1 + inputs.q2 === 0 ? { key: 'q2', message: text.noQuantities } : undefined;
     },
     work(sheet) {
-      const effect = sheet.step(text.midpoints).derive('%ΔQ', relativeChange(sheet.input('q1'), sheet.input('q2')));
-      const cause = sheet.derive(`%Δ${letter}`, relativeChange(sheet.input(before.key), sheet.input(after.key)));
+      const effect = sheet.step(text.midpoints).derive('ΔQ/Q', relativeChange(sheet.input('q1'), sheet.input('q2')));
+      const cause = sheet.derive(
+        `Δ${letter}/${letter}`,
+        relativeChange(sheet.input(before.key), sheet.input(after.key)),
+      );
       const elasticity = sheet.step(text.ratio).derive('ε', effect.over(cause));
       reportElasticity(sheet, elasticity);
       if (!sign) return;

@@ -54,7 +54,9 @@ function explainMix(sheet: Worksheet, game: Game, player: number, mix: Mix): voi
   const [played, tied, chances] = [membersOf(mix.support), membersOf(mix.replies), probabilities(mix)];
   const letter = 'pq'[player];
   const isPair = played.length === 2;
-  const unknowns = isPair ? [letter, `(1 − ${letter})`] : played.map((strategy) => letter + SUBSCRIPTS[strategy]);
+  const bare = isPair ? [letter, `1 − ${letter}`] : played.map((strategy) => letter + SUBSCRIPTS[strategy]);
+  const unknowns = isPair ? [letter, `(${bare[1]})`] : bare;
+  const utilityOf = (reply: number): Wording => math`u${SUBSCRIPTS[other]}(${game.names[other][reply]})`;
   const earnings = (reply: number): Wording =>
     polynomial(
       ...played.map((strategy, index): [Term, string] => [given(game.typed[other][reply][strategy]), unknowns[index]]),
@@ -63,22 +65,23 @@ function explainMix(sheet: Worksheet, game: Game, player: number, mix: Mix): voi
     say(text.indifference, {
       player: playerNumber(player),
       other: playerNumber(other),
-      mixed: namesOf(game, player, played),
+      mixed: joined(
+        played.map((strategy, index) => joined([game.names[player][strategy], `(${bare[index]})`])),
+        ', ',
+      ),
       tied: namesOf(game, other, tied),
     }),
+    ...tied.map((reply) => math`${utilityOf(reply)} = ${earnings(reply)}`),
     joined(tied.map(earnings), ' = '),
     ...(isPair ? [] : [`${unknowns.join(' + ')} = 1`]),
-    ...played.map(
-      (strategy, index) =>
-        math`${isPair && index === 1 ? `1 − ${letter}` : unknowns[index]} = ${withDecimal(chances[strategy])}`,
-    ),
+    ...played.map((strategy, index) => math`${bare[index]} = ${withDecimal(chances[strategy])}`),
   );
 
-  const checks = game.names[other].map((name, reply) => {
+  const checks = game.names[other].map((_, reply) => {
     const products = played.map(
       (strategy) => math`${printRational(chances[strategy])} × ${given(game.typed[other][reply][strategy])}`,
     );
-    return math`u${SUBSCRIPTS[other]}(${name}) = ${joined(products, ' + ')} = ${withDecimal(payoffAgainst(game.tables[other], reply, mix))}`;
+    return math`${utilityOf(reply)} = ${joined(products, ' + ')} = ${withDecimal(payoffAgainst(game.tables[other], reply, mix))}`;
   });
   sheet.step(say(text.checkMix, { player: playerNumber(other) }), ...checks);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { games, valuesOf } from '../../../testing/problems';
 import { restOfSum, solve } from '../..';

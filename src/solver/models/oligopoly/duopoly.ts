@@ -1,10 +1,10 @@
 import { monopolyText, symbols, valueLabels } from '../../../text/strings/economics';
 import { duopolyText as text, oligopolyLabels } from '../../../text/strings/oligopoly';
 import { type Figure, pathThrough, type Place } from '../../figure/figure';
-import { type Demand, demandPrice, demandTemplate, type Outcome, type Supply, supplySide } from '../../linear/curves';
+import { type Demand, demandPrice, demandTemplate, type Outcome, type Supply } from '../../linear/curves';
 import { monopolyChoice, profitOf, refusesDearCosts, workMonopoly } from '../../linear/monopolist';
 import type { Options } from '../../types';
-import { HALF, type Term, TWO, ZERO } from '../../working/term';
+import { HALF, ONE, type Term, TWO, ZERO } from '../../working/term';
 import { joined, math, polynomial, say, tuple, type Wording } from '../../working/wording';
 import type { Worksheet } from '../../working/worksheet';
 
@@ -52,19 +52,35 @@ export function refusesDearFirms(sheet: Worksheet, demand: Demand, firms: Firm[]
   );
 }
 
-export function totalCost({ c, d }: Supply, output: string): Wording {
-  return polynomial([c, output], [d.value === 1 ? HALF : HALF.times(d), `${output}²`]);
+function costTerms({ c, d }: Supply, output: string): [Term, string][] {
+  return [
+    [c, output],
+    [d.value === 1 ? HALF : HALF.times(d), `${output}²`],
+  ];
+}
+
+export function totalCost(cost: Supply, output: string): Wording {
+  return polynomial(...costTerms(cost, output));
+}
+
+/** A firm's profit when others make `rivals`, and the condition that its slope is 0. */
+export function profitLines({ a, b }: Demand, cost: Supply, subscript: string, rivals: string): Wording[] {
+  const output = `q${subscript}`;
+  const revenue = math`(${polynomial([a], [b.negated(), output], [b.negated(), rivals])})${output}`;
+  const costs = costTerms(cost, output).map(([coefficient, power]): [Term, string] => [coefficient.negated(), power]);
+  const slope = polynomial(
+    [a],
+    [TWO.times(b).negated(), output],
+    [b.negated(), rivals],
+    [cost.c.negated()],
+    [cost.d.negated(), output],
+  );
+  return [math`π${subscript} = ${polynomial([ONE, revenue], ...costs)}`, math`${slope} = 0`];
 }
 
 export function deriveReaction(sheet: Worksheet, { a, b }: Demand, firm: Firm, rival: Firm): Reaction {
   const { output, subscript } = firm;
-  const price = polynomial([a], [b.negated(), 'q₁'], [b.negated(), 'q₂']);
-  const marginalRevenue = polynomial([a], [TWO.times(b).negated(), output], [b.negated(), rival.output]);
-  sheet.step(
-    say(text.reaction, { firm: firm.number }),
-    math`π${subscript} = (${price})${output} − (${totalCost(firm, output)})`,
-    math`${marginalRevenue} − (${supplySide(firm, output)}) = 0`,
-  );
+  sheet.step(say(text.reaction, { firm: firm.number }), ...profitLines({ a, b }, firm, subscript, rival.output));
   const steepness = firm.d.value === 0 ? TWO.times(b) : TWO.times(b).plus(firm.d);
   const intercept = sheet.derive(`A${subscript}`, a.minus(firm.c).over(steepness));
   const fall = sheet.derive(`B${subscript}`, b.over(steepness));

@@ -11,10 +11,9 @@ import {
 } from '../../../linear/marketFigure';
 import { constantCost, monopolyChoice, profitOf, refusesDearCosts } from '../../../linear/monopolist';
 import { consumerSurplus } from '../../../linear/surplus';
-import { HALF, TWO } from '../../../working/term';
-import { math, polynomial } from '../../../working/wording';
+import { HALF } from '../../../working/term';
 import type { Worksheet } from '../../../working/worksheet';
-import { labels, totalCost } from '../duopoly';
+import { labels, profitLines } from '../duopoly';
 import { reportCartelShares } from './benchmarks';
 
 export function workManyFirms(sheet: Worksheet, demand: Demand): void {
@@ -23,11 +22,7 @@ export function workManyFirms(sheet: Worksheet, demand: Demand): void {
   const cost = constantCost(c);
   if (refusesDearCosts(sheet, demand, [[symbols.marginalCost, cost]])) return;
 
-  sheet.step(
-    text.symmetricReaction,
-    math`π = (${polynomial([a], [b.negated(), 'q'], [b.negated(), 'R'])})q − ${totalCost(cost, 'q')}`,
-    math`${polynomial([a], [TWO.times(b).negated(), 'q'], [b.negated(), 'R'])} − ${c} = 0`,
-  );
+  sheet.step(text.symmetricReaction, ...profitLines(demand, cost, '', 'R'));
   const each = sheet.step(text.symmetry).derive('q', a.minus(c).over(n.plus(1).times(b)));
   const quantity = sheet.step(duopolyText.marketPrice).derive('Q', n.times(each));
   const price = sheet.derive('P', demandPrice(demand, quantity));
