@@ -19,7 +19,7 @@ export function makeAxis(from: number, to: number, { locale, decimals }: Display
   const isUsable = to - from > Math.max(1e-290, Math.abs(to) * 1e-12) && to - from < 1e300;
   const [low, high] = isUsable ? [from, to] : [0, 1];
   const order = magnitude(high - low);
-  const power = order >= 6 || order < -3 ? 3 * Math.floor(order / 3) : 0;
+  const power = order >= 5 || order < -3 ? 3 * Math.floor(order / 3) : 0;
   const span = shiftPoint(high - low, -power);
   const wanted = power === 0 ? Math.max(decimals, placesFor(span, 3)) : placesFor(span, 4);
   const places = Math.max(0, Math.min(wanted, placesFor(span, 5)));

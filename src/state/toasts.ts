@@ -28,6 +28,12 @@ export function dismissToast(): void {
   useToasts.setState({ current: undefined });
 }
 
+/** A toast that only confirms something gives way to the field that it might cover. */
+export function dismissConfirmation(): void {
+  const { current } = useToasts.getState();
+  if (current && !current.action && !current.isFailure) dismissToast();
+}
+
 export function showToast(toast: Toast): void {
   clearTimeout(timer);
   useToasts.setState({ current: toast });

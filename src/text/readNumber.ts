@@ -13,7 +13,7 @@ export interface Reading {
 }
 
 export const LARGEST_INPUT = 1e12;
-export const SMALLEST_TYPED_INPUT = 1e-9;
+const SMALLEST_TYPED_INPUT = 1e-9;
 const MAX_LENGTH = 32;
 
 const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { TextBox } from '../../components/TextBox';
+import { dismissConfirmation } from '../../state/toasts';
 import { useDraft, useSession } from './formSession';
 
 interface DraftInputProps extends TextInputProps {
@@ -37,6 +38,7 @@ export function DraftInput({ fieldKey: key, defaultName, ...props }: DraftInputP
       onFocus={() => {
         session.active.setState({ key: isNumber && derived === undefined ? key : undefined });
         session.revealFocused();
+        dismissConfirmation();
       }}
       onBlur={() => leave(key)}
     />

@@ -32,8 +32,8 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
         .filter(({ key, fixed }) => !fixed && original.inputs[key] !== undefined),
     [model, original],
   );
-  // The last input is the policy or the new price where there is one, which is what a student most wants to move.
-  const [key, setKey] = useState(params[params.length - 1].key);
+  // The last required input is the policy or the new price, if there is one, which a student most wants to move.
+  const [key, setKey] = useState(params.filter(({ optional }) => !optional).pop()!.key);
   const param = params.find((candidate) => candidate.key === key)!;
   const stops = useMemo(
     () => sliderStops(model, settled.problem, param, original.inputs[key]),
@@ -80,7 +80,7 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
           </Words>
           <Words
             style={type.caption}
-          >{`${param.title[locale]} ${param.symbol}, ${translate(text.was, locale, { value: shown(original.inputs[key]) })}`}</Words>
+          >{`${param.title[locale]} · ${translate(text.was, locale, { symbol: param.symbol, value: shown(original.inputs[key]) })}`}</Words>
         </Box>
         <Words testID="what-if-value" style={styles.value}>
           {shown(value)}

@@ -51,7 +51,7 @@ export const resultText = {
   whatIf: phrase('What if', 'Y si…', 'Was wäre, wenn'),
   inputToMove: phrase('Input to change', 'Dato que cambiar', 'Eingabe zum Ändern'),
   reset: phrase('Reset', 'Restablecer', 'Zurücksetzen'),
-  was: phrase('was {value}', 'antes {value}', 'vorher {value}'),
+  was: phrase('{symbol} was {value}', '{symbol} era {value}', '{symbol} war {value}'),
   matrix: phrase('Payoff matrix', 'Matriz de pagos', 'Auszahlungsmatrix'),
   matrixKey: phrase(
     'Player 1 picks the row and has the upper payoff. Best responses are underlined.',

@@ -76,7 +76,7 @@ export function lostTrades({ sheet, demand, supply, free }: TradingMarket, quant
   return sheet.derive(symbols.deadweightLoss, trapezoid.plus(HALF.times(atKink).times(free.quantity.minus(kink))));
 }
 
-export function reportFreeOutcome({ sheet, free }: Market): void {
+function reportFreeOutcome({ sheet, free }: Market): void {
   sheet.report('freeQuantity', labels.freeQuantity, free?.quantity ?? 0);
   if (free) sheet.report('freePrice', labels.freePrice, free.price);
 }
