@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { hostFolder } from '../scripts/hostFolder';
 import { App, CHECK_1, expect, test } from './app';
 
@@ -27,3 +29,11 @@ for (const path of ['/', '/courses/micro/']) {
     expect(await page.evaluate(() => [...document.fonts].filter(({ status }) => status === 'error').length)).toBe(0);
   });
 }
+
+test('the page starts with one script, which holds neither the solver nor the gestures', () => {
+  const scripts = [...readFileSync('dist/index.html', 'utf8').matchAll(/<script src="([^"]+)"/g)].map(
+    ([, path]) => path,
+  );
+  expect(scripts).toHaveLength(1);
+  expect(readFileSync(`dist/${scripts[0]}`, 'utf8')).not.toMatch(/Curves do not meet|activateAfterLongPress/);
+});

@@ -2,6 +2,7 @@ import { type Fraction, nearbyFraction, simpleFraction } from './fraction';
 import { DECIMAL_SEPARATOR, type Display, type Locale } from './locale';
 
 const TRUSTED_DIGITS = 15;
+const POWERS_OF_TEN = Array.from({ length: 23 }, (_, power) => Number(`1e${power}`));
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** The power of ten of a value's first digit: 2 for 345, −3 for 0.004. */
@@ -18,6 +19,10 @@ export function shiftPoint(value: number, places: number): number {
 /** Rounds half away from zero on the decimal value, so 1.005 gives 1.01 although its double lies just below. */
 export function roundTo(value: number, places: number): number {
   if (Number.isInteger(value) && places >= 0) return value + 0;
+  const scale = POWERS_OF_TEN[places];
+  const scaled = Math.abs(value) * scale;
+  // Away from a half, doubles round as the digits would, and far faster.
+  if (scaled < 1e9 && Math.abs((scaled % 1) - 0.5) > 1e-3) return (Math.sign(value) * Math.round(scaled)) / scale + 0;
   const keptDigits = magnitude(value) + 1 + places;
   if (keptDigits > TRUSTED_DIGITS) return value;
   const trusted = Math.min(TRUSTED_DIGITS, Math.max(12, keptDigits + 4));

@@ -18,6 +18,7 @@ import { FormSession, SessionContext } from './formSession';
 import { ParamFields } from './ParamFields';
 import { PayoffEditor } from './PayoffEditor';
 import { withdrawOffer } from './replaceDraft';
+import { useRehearsal } from './useRehearsal';
 
 export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElement {
   const { modelId, savedKey } = route.params;
@@ -28,6 +29,7 @@ export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElem
   const equations = model.equations(options).map((equation) => write(equation, display));
   useEffect(() => navigation.addListener('blur', withdrawOffer), [navigation]);
   useEffect(() => withdrawOffer, []);
+  useRehearsal(model);
   const { attachScroller, attachContent } = session;
   return (
     <SessionContext value={session}>

@@ -43,7 +43,7 @@ function matching(entries: SavedEntry[], query: string, locale: Locale): SavedEn
 export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
   const display = useDisplay();
   const { locale } = display;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const { entries, isLoaded, hasUnwritten, retry } = useSaved();
   const [query, setQuery] = useState('');
   const [menuEntry, setMenuEntry] = useState<SavedEntry>();
@@ -103,6 +103,7 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
         <GestureList
           items={shown}
           rowHeight={rowHeightAt(fontScale)}
+          screenHeight={height}
           renderRow={renderRow}
           renderActions={(entry, close) => <SwipeActions entry={entry} onDone={close} />}
           canMove={({ problem }) => problem !== undefined}

@@ -29,7 +29,7 @@ function Row<Item extends Keyed>({ item, index, pitch, renderRow, controller }: 
   const isLifted = useStore(drag.state, ({ lift }) => lift?.from === index);
   const shift = useStore(drag.state, ({ lift }) => shiftOf(index, lift));
   return (
-    <Box style={[styles.slot, { height: pitch }, isLifted && styles.lifted, shift !== 0 && { top: shift * pitch }]}>
+    <Box style={[styles.slot, { top: (index + shift) * pitch, height: pitch }, isLifted && styles.lifted]}>
       {isOpen && <Box style={styles.actions}>{controller.renderActions(item)}</Box>}
       <Animated.View style={[styles.face, isOpen && { transform: [{ translateX: swipe.offset }] }]}>
         {renderRow(item)}
@@ -42,7 +42,15 @@ function Row<Item extends Keyed>({ item, index, pitch, renderRow, controller }: 
 export const GestureRow = memo(Row) as typeof Row;
 
 const styles = StyleSheet.create({
-  slot: { paddingTop: ROW_GAP, paddingHorizontal: space.md, touchAction: 'pan-y' } as ViewStyle,
+  slot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    contain: 'strict',
+    paddingTop: ROW_GAP,
+    paddingHorizontal: space.md,
+    touchAction: 'pan-y',
+  } as ViewStyle,
   lifted: { opacity: 0 },
   face: { flex: 1 },
   actions: {

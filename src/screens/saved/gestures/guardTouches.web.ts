@@ -12,7 +12,7 @@ export function guardTouches(list: HTMLElement | null, isInGesture: () => boolea
     if (isInGesture() && event.cancelable) event.preventDefault();
   };
   list.addEventListener('touchmove', holdStill, listening);
-  // A long drag unmounts the row that it began on. Touch events still go there, and pointer events must not.
+  // A long drag takes the row that it began on out of the page. Touch events still go there, and pointer events must not.
   list.addEventListener(
     'touchstart',
     ({ target }) => target?.addEventListener('touchmove', holdStill, listening),

@@ -1,5 +1,5 @@
 import type { ReactNode, RefCallback } from 'react';
-import type { FlatList, View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
 import { DragController } from './dragController';
@@ -14,6 +14,7 @@ export interface Keyed {
 export interface GestureListProps<Item extends Keyed> {
   items: Item[];
   rowHeight: number;
+  screenHeight: number;
   renderRow: (item: Item) => ReactNode;
   renderActions: (item: Item, close: () => void) => ReactNode;
   canMove: (item: Item) => boolean;
@@ -26,16 +27,16 @@ export class ListController<Item extends Keyed> {
   readonly swipe = new SwipeController((y) => this.props.items[this.geometry.indexAt(y)]?.key);
   readonly drag = new DragController(this.geometry, {
     canMove: (index) => index in this.props.items && this.props.canMove(this.props.items[index]),
-    scrollTo: (offset) => this.list?.scrollToOffset({ offset, animated: false }),
+    scrollTo: (y) => this.scroller?.scrollTo({ y, animated: false }),
     onLift: this.swipe.close,
     onMove: (from, to) => this.props.onMove(from, to),
   });
   readonly gesture: ComposedGesture = Gesture.Race(this.drag.gesture, this.swipe.gesture);
-  private list: FlatList<Item> | null = null;
+  private scroller: ScrollView | null = null;
 
   constructor(private props: GestureListProps<Item>) {}
 
-  readonly attachList: RefCallback<FlatList<Item>> = (list) => void (this.list = list);
+  readonly attachScroller: RefCallback<ScrollView> = (scroller) => void (this.scroller = scroller);
   readonly attachSurface: RefCallback<View> = (surface) =>
     guardTouches(surface, () => this.swipe.isSliding || this.drag.state.getState().lift !== undefined);
 
