@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corner, surface, tints } from '../theme/tokens';
+import { corner, line, surface, tints } from '../theme/tokens';
 import { type } from '../theme/typography';
 import { Box, Words } from './primitives';
 
@@ -22,7 +22,14 @@ export const FormulaStrip = memo(function FormulaStrip({ text, testID }: Formula
 });
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', borderRadius: corner.note, overflow: 'hidden', backgroundColor: surface.raised },
+  strip: {
+    flexDirection: 'row',
+    borderRadius: corner.note,
+    borderWidth: 1,
+    borderColor: line.faint,
+    overflow: 'hidden',
+    backgroundColor: surface.raised,
+  },
   bar: { width: 4, backgroundColor: tints.action.text },
   formula: { ...type.formula, flex: 1, padding: 12 },
 });

@@ -25,7 +25,7 @@ interface StepViewProps {
 }
 
 const MONO_WIDTH = 8.4;
-const PADDING_AROUND_FORMULA = 62;
+const PADDING_AROUND_FORMULA = 64;
 
 const StepView = memo(function StepView({ number, reason, formulas }: StepViewProps): ReactElement {
   return (
