@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -11,12 +11,11 @@ import type { Display } from '../../text/locale';
 import { printValue } from '../../text/printNumber';
 import { space } from '../../theme/tokens';
 import { ChartWell } from './ChartWell';
+import { Details } from './Details';
 import { GameMatrix } from './GameMatrix';
 import { StatusNote } from './StatusNote';
-import { StepsCard } from './StepsCard';
 import { Tiles, type TileText } from './Tiles';
 import { useWhatIf, type Variation } from './useWhatIf';
-import { ValueTable } from './ValueTable';
 import { WhatIfPanel } from './WhatIfPanel';
 
 interface ResultBodyProps {
@@ -35,23 +34,13 @@ function tilesOf(settled: Result, result: Result, display: Display): TileText[] 
   }));
 }
 
-const Details = memo(function Details({ result, display }: { result: Result; display: Display }): ReactElement {
-  return (
-    <>
-      {result.values.length > 0 && <ValueTable values={result.values} display={display} />}
-      {result.status !== 'invalid' && <StepsCard result={result} />}
-    </>
-  );
-});
-
 /** Whatever lies above the slider keeps its height during a drag, so the slider stays under the finger. */
 export function ResultBody(props: ResultBodyProps): ReactElement {
   const { model, original, onSettle, display } = props;
   const whatIf = useWhatIf(props.settled, onSettle, display);
   const { result, problem } = whatIf.live;
   const settled = whatIf.settled.result;
-  // The table and the steps lie below the fold, so they never hold up the first paint or a frame of the chart.
-  const trailing = useDeferredValue<Result | null>(result, null);
+  const hasPainted = useDeferredValue(true, false);
   const showChart = useSettings((settings) => settings.showChart);
   const chart = showChart ? settled.chart : undefined;
   const fitted = tilesOf(settled, settled, display);
@@ -75,11 +64,11 @@ export function ResultBody(props: ResultBodyProps): ReactElement {
       {(chart || model.hasWhatIf) && (
         <Card style={styles.figure}>
           {chart && <ChartWell chart={result.chart ?? chart} settled={chart} display={display} />}
-          {model.hasWhatIf && trailing && <WhatIfPanel model={model} original={original} whatIf={whatIf} />}
+          {model.hasWhatIf && hasPainted && <WhatIfPanel model={model} original={original} whatIf={whatIf} />}
         </Card>
       )}
       {isNoteStale && result.message && <StatusNote status={result.status} message={result.message} />}
-      {trailing && <Details result={trailing} display={display} />}
+      <Details result={result} display={display} />
     </ScrollView>
   );
 }

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     height: size.target,
     justifyContent: 'center',
     borderRadius: corner.well,
+    contain: 'strict',
     cursor: 'pointer',
     touchAction: 'none',
     userSelect: 'none',

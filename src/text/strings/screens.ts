@@ -13,8 +13,8 @@ export const formText = {
   minusKey: phrase('Change the sign', 'Cambiar el signo', 'Vorzeichen wechseln'),
   slashKey: phrase('Fraction bar', 'Barra de fracción', 'Bruchstrich'),
   percentKey: phrase('Percent', 'Por ciento', 'Prozent'),
-  rows: phrase('Rows (player 1)', 'Filas (jugador 1)', 'Zeilen (Spieler 1)'),
-  columns: phrase('Columns (player 2)', 'Columnas (jugador 2)', 'Spalten (Spieler 2)'),
+  rows: phrase('Rows (player\u00a01)', 'Filas (jugador\u00a01)', 'Zeilen (Spieler\u00a01)'),
+  columns: phrase('Columns (player\u00a02)', 'Columnas (jugador\u00a02)', 'Spalten (Spieler\u00a02)'),
   constantSum: phrase('Zero-sum or constant-sum', 'Suma cero o constante', 'Null- oder Konstantsumme'),
   sum: phrase('Both payoffs add up to', 'Los dos pagos suman', 'Summe beider Auszahlungen'),
   strategyName: phrase(
