@@ -86,6 +86,11 @@ export function isParam(item: FormItem): item is ParamDef {
   return 'key' in item;
 }
 
+/** The inputs that a choice of options calls for. */
+export function paramsOf(model: ModelSource, options: Options): ParamDef[] {
+  return model.form(options).filter(isParam);
+}
+
 /** The problem's options, with each absent one at its first value. */
 export function withDefaults(options: OptionDef[], chosen: Options = {}): Options {
   return Object.fromEntries(options.map(({ name, choices }) => [name, chosen[name] ?? Object.keys(choices)[0]]));
@@ -96,7 +101,7 @@ export function defineModel(source: ModelSource): ModelDef {
   const options = source.form({}).filter((item): item is OptionDef => !isParam(item));
   const variants = options.flatMap(({ name, choices }) => Object.keys(choices).map((value) => ({ [name]: value })));
   const params = [{}, ...variants]
-    .flatMap((variant) => source.form(withDefaults(options, variant)).filter(isParam))
+    .flatMap((variant) => paramsOf(source, withDefaults(options, variant)))
     .filter((param, index, all) => all.findIndex(({ key }) => key === param.key) === index);
   return { ...source, topic, name: title.en, title, options, params };
 }

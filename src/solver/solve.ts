@@ -2,7 +2,7 @@ import { closestLocale, DEFAULT_DECIMALS, type Display, isDecimalsSetting } from
 import { validationText } from '../text/strings/validation';
 import { findModel } from './catalogue';
 import { Figure } from './figure/figure';
-import { isParam, withDefaults } from './model';
+import { paramsOf, withDefaults } from './model';
 import type { Problem, Result } from './types';
 import { problemFault } from './validate';
 import { joined, type Wording, write } from './working/wording';
@@ -68,7 +68,7 @@ export function solve(problem: Problem, shown?: { locale: string; decimals: numb
   if (fault) return refusal(fault, display);
 
   const options = withDefaults(model.options, problem.options);
-  const sheet = new Worksheet(problem, options, model.form(options).filter(isParam));
+  const sheet = new Worksheet(problem, options, paramsOf(model, options));
   try {
     model.work(sheet);
   } catch (error) {

@@ -1,7 +1,7 @@
 import { LARGEST_INPUT } from '../text/readNumber';
 import { numberText } from '../text/strings/numbers';
 import { validationText as text } from '../text/strings/validation';
-import { type Fault, isParam, type ModelDef, type ParamDef, withDefaults } from './model';
+import { type Fault, type ModelDef, type ParamDef, paramsOf, withDefaults } from './model';
 import type { Inputs, Options, Problem } from './types';
 import { joined, say, type Wording } from './working/wording';
 
@@ -24,13 +24,10 @@ function rangeFault(param: ParamDef, value: unknown): Wording | undefined {
 
 /** What is wrong with each input. The form, the slider, the Saved list and `solve` all ask here. */
 export function inputFaults(model: ModelDef, inputs: Inputs, options: Options): Fault[] {
-  const faults = model
-    .form(options)
-    .filter(isParam)
-    .flatMap((param) => {
-      const message = rangeFault(param, inputs[param.key]);
-      return message ? [{ key: param.key, message }] : [];
-    });
+  const faults = paramsOf(model, options).flatMap((param) => {
+    const message = rangeFault(param, inputs[param.key]);
+    return message ? [{ key: param.key, message }] : [];
+  });
   const crossFault = faults.length === 0 ? model.check?.(inputs, options) : undefined;
   return crossFault ? [{ ...crossFault, isBetweenInputs: true }] : faults;
 }
@@ -71,7 +68,7 @@ export function problemFault(model: ModelDef, problem: Problem): Wording | undef
   if (badOption) return badOption;
   if (!isRecord(problem.inputs)) return text.required;
   const options = withDefaults(model.options, problem.options);
-  const params = model.form(options).filter(isParam);
+  const params = paramsOf(model, options);
   const stray = Object.keys(problem.inputs).find(
     (key) => problem.inputs[key] !== undefined && !params.some((param) => param.key === key),
   );

@@ -1,9 +1,9 @@
 import {
   defaultStrategyName,
   type Example,
-  isParam,
   type ModelDef,
   type Options,
+  paramsOf,
   type Problem,
   restOfSum,
   withDefaults,
@@ -72,10 +72,7 @@ function gridFrom(payoffs: number[][][], names: string[][], locale: Locale): Par
 
 export function draftFromProblem(model: ModelDef, problem: Omit<Problem, 'modelId'>, locale: Locale): Draft {
   const options = withDefaults(model.options, problem.options);
-  const given = model
-    .form(options)
-    .filter(isParam)
-    .filter(({ key }) => problem.inputs[key] !== undefined);
+  const given = paramsOf(model, options).filter(({ key }) => problem.inputs[key] !== undefined);
   return {
     ...blankDraft(model, locale),
     options,

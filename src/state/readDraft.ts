@@ -1,14 +1,14 @@
 import {
   inputFaults,
   type Inputs,
-  isParam,
   type ModelDef,
   type ParamDef,
+  paramsOf,
   type Problem,
   restOfSum,
   write,
 } from '../solver';
-import { characterCount } from '../storage/savedRecords';
+import { isLongerThan } from '../storage/savedRecords';
 import { echoReading, fieldText } from '../text/fieldText';
 import { translate } from '../text/phrase';
 import { LARGEST_INPUT, type NumberKind, readNumber } from '../text/readNumber';
@@ -65,10 +65,7 @@ export function isRevealed({ revealedBy }: ParamDef, { texts }: Draft): boolean 
 
 function readInputs(reader: Reader, model: ModelDef): Omit<Problem, 'modelId'> {
   const { draft, reading } = reader;
-  const params = model
-    .form(draft.options)
-    .filter(isParam)
-    .filter((param) => isRevealed(param, draft));
+  const params = paramsOf(model, draft.options).filter((param) => isRevealed(param, draft));
   for (const { key, kind } of params) {
     const value = reader.number(key, kind);
     if (value !== undefined) reading.inputs[key] = value;
@@ -105,7 +102,7 @@ function readGrid(reader: Reader): Omit<Problem, 'modelId'> {
     indices(count).map((strategy) => {
       const key = nameKey(player, strategy);
       const name = draft.texts[key]?.trim() || defaultName(draft, player, strategy);
-      if (name.length > MAX_NAME_LENGTH && characterCount(name) > MAX_NAME_LENGTH) {
+      if (isLongerThan(name, MAX_NAME_LENGTH)) {
         reader.fail(key, translate(formText.nameTooLong, locale, { limit: MAX_NAME_LENGTH }));
       }
       return name;

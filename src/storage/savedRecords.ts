@@ -18,16 +18,15 @@ export interface SavedEntry {
 }
 
 /** Counts a letter with its accents, or an emoji with its parts, as one character. */
-export function characterCount(text: string): number {
+export function isLongerThan(text: string, limit: number): boolean {
   const whole =
     /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\u0300-\u036f\ufe0f\u20e3\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^]){0,16}/gu;
-  return text.match(whole)?.length ?? 0;
+  return text.length > limit && text.match(whole)!.length > limit;
 }
 
 export function titleFault(title: string): 'blank' | 'long' | undefined {
   if (/^[\s\u200b-\u200f\u2060]*$/.test(title)) return 'blank';
-  const trimmed = title.trim();
-  return trimmed.length > MAX_TITLE_LENGTH && characterCount(trimmed) > MAX_TITLE_LENGTH ? 'long' : undefined;
+  return isLongerThan(title.trim(), MAX_TITLE_LENGTH) ? 'long' : undefined;
 }
 
 function isDate(value: unknown): boolean {

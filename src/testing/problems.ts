@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findModel, isParam, type ModelDef, type Problem, solve } from '../solver';
+import { findModel, type ModelDef, paramsOf, type Problem, solve } from '../solver';
 
 /** Numbers as textbooks print them. Small whole ones make ties and corners common. */
 export const textbookNumber = fc.oneof(
@@ -74,10 +74,7 @@ export function problemsOf(modelId: string, size = textbookNumber, fixed = {}): 
   );
   return fc.record(choices).chain((chosen) => {
     const options = { ...chosen, ...fixed };
-    const params = model
-      .form(options)
-      .filter(isParam)
-      .filter(({ key }) => options.risk !== 'lottery' || key === 'gamma');
+    const params = paramsOf(model, options).filter(({ key }) => options.risk !== 'lottery' || key === 'gamma');
     const inputs = fc.record(Object.fromEntries(params.map((param) => [param.key, valueFor(param, size)])));
     return fc.tuple(inputs, options.risk === 'lottery' ? lottery(size) : fc.constant({})).map(([given, outcomes]) => ({
       modelId,

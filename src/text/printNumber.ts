@@ -81,7 +81,8 @@ export function printFraction({ numerator, denominator }: Fraction): string {
 }
 
 /** What stands beside a rounded value: its exact fraction, or its first digits where it rounds to zero. */
-export function printAside(value: number, { locale, decimals }: Display): string | undefined {
+export function printAside(value: number | string, { locale, decimals }: Display): string | undefined {
+  if (typeof value === 'string') return undefined;
   const fraction = simpleFraction(value);
   if (fraction) return printFraction(fraction);
   if (value === 0 || roundTo(value, decimals) !== 0) return undefined;

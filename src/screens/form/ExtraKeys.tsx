@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
-import { isParam } from '../../solver';
+import { paramsOf } from '../../solver';
 import { formText as text } from '../../text/strings/screens';
 import { corner, line, size, space, surface, tints } from '../../theme/tokens';
 import { type } from '../../theme/typography';
@@ -32,10 +32,7 @@ export function ExtraKeys(): ReactElement | null {
   if (key === undefined || !isShown) return null;
 
   const { model, draft } = session.drafts.getState();
-  const param = model
-    .form(draft.options)
-    .filter(isParam)
-    .find((candidate) => candidate.key === key);
+  const param = paramsOf(model, draft.options).find((candidate) => candidate.key === key);
   const keys = [
     { id: 'minus', sign: '−', label: text.minusKey, edit: toggleSign, isAllowed: param?.min === undefined },
     { id: 'slash', sign: '/', label: text.slashKey, edit: (typed: string) => `${typed}/`, isAllowed: true },

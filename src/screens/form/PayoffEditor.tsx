@@ -8,7 +8,7 @@ import { PayoffLayout } from '../../components/PayoffLayout';
 import { Box, Words } from '../../components/primitives';
 import { Toggle } from '../../components/Toggle';
 import { useLocale } from '../../hooks/useLocale';
-import { MAX_STRATEGIES, MIN_STRATEGIES } from '../../solver';
+import { MAX_STRATEGIES, MIN_STRATEGIES, PLAYERS } from '../../solver';
 import { defaultName, indices, nameKey, payoffKey, SUM_KEY } from '../../state/draft';
 import { translate } from '../../text/phrase';
 import { formText as text } from '../../text/strings/screens';
@@ -18,7 +18,6 @@ import { DraftInput } from './DraftInput';
 import { useDraft, useSession } from './formSession';
 import { NumberField } from './NumberField';
 
-const PLAYERS = [0, 1];
 const SIZES = indices(MAX_STRATEGIES + 1)
   .slice(MIN_STRATEGIES)
   .map((value) => ({ value, label: String(value) }));

@@ -27,7 +27,7 @@ const LONG_WORDS = 16;
 
 const ValueRow = memo(function ValueRow({ valueKey, label, value, display, isFirst }: ValueRowProps): ReactElement {
   const isLong = typeof value === 'string' && value.length > LONG_WORDS;
-  const aside = typeof value === 'number' ? printAside(value, display) : undefined;
+  const aside = printAside(value, display);
   return (
     <Box accessible style={[styles.row, !isFirst && styles.divided]}>
       <Words style={styles.label}>{label}</Words>

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Box, Words } from '../../components/primitives';
 import { useLocale } from '../../hooks/useLocale';
-import { isParam, type ModelDef, type Problem, withDefaults } from '../../solver';
+import { type ModelDef, paramsOf, type Problem, withDefaults } from '../../solver';
 import { fieldText } from '../../text/fieldText';
 import { translate } from '../../text/phrase';
 import { resultText as text } from '../../text/strings/screens';
@@ -26,10 +26,9 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
   const locale = useLocale();
   const params = useMemo(
     () =>
-      model
-        .form(withDefaults(model.options, original.options))
-        .filter(isParam)
-        .filter(({ key, fixed }) => !fixed && original.inputs[key] !== undefined),
+      paramsOf(model, withDefaults(model.options, original.options)).filter(
+        ({ key, fixed }) => !fixed && original.inputs[key] !== undefined,
+      ),
     [model, original],
   );
   // The last required input is the policy or the new price, if there is one, which a student most wants to move.

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { catalogue, isParam, isSolvable } from '../../solver';
+import { catalogue, isSolvable, paramsOf } from '../../solver';
 import { extremeNumber, problemsOf } from '../../testing/problems';
 import { sliderStops } from './sliderStops';
 
@@ -9,10 +9,7 @@ test.each(catalogue.filter(({ hasWhatIf }) => hasWhatIf))(
   (model) => {
     fc.assert(
       fc.property(problemsOf(model.id, extremeNumber).filter(isSolvable), fc.nat(), (problem, pick) => {
-        const params = model
-          .form(problem.options!)
-          .filter(isParam)
-          .filter(({ key, fixed }) => !fixed && key in problem.inputs);
+        const params = paramsOf(model, problem.options!).filter(({ key, fixed }) => !fixed && key in problem.inputs);
         const param = params[pick % params.length];
         const value = problem.inputs[param.key];
         const stops = sliderStops(model, problem, param, value);

@@ -27,7 +27,7 @@ export function summarise(model: ModelDef, variation: Variation, display: Displa
   const { locale } = display;
   const { message, values, steps } = variation.result;
   const rows = values.map(({ label, value }) => {
-    const aside = typeof value === 'number' ? printAside(value, display) : undefined;
+    const aside = printAside(value, display);
     return `${label}: ${printValue(value, display)}${aside ? ` (${aside})` : ''}`;
   });
   const section = (heading: string, lines: string[]): string | undefined =>
