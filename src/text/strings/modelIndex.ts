@@ -31,9 +31,9 @@ export const modelIndex = {
     'markets',
     phrase('Competitive market', 'Mercado competitivo', 'Wettbewerbsmarkt'),
     phrase(
-      'perfect competition equilibrium taxes incidence burden VAT subsidy price ceiling floor control quota shortage minimum wage rent consumer producer surplus deadweight loss DWL welfare',
-      'competencia perfecta equilibrio impuestos incidencia IVA subvención subsidio precio máximo mínimo cuota escasez salario excedente pérdida irrecuperable peso muerto bienestar',
-      'vollkommene Konkurrenz Marktgleichgewicht Mengensteuer Wertsteuer Steuerinzidenz Subvention Höchstpreis Mindestpreis Mindestlohn Quote Konsumentenrente Produzentenrente Wohlfahrtsverlust',
+      'supply demand perfect competition equilibrium quantity excise per-unit ad valorem sales taxes taxation revenue incidence burden VAT subsidy price ceiling floor control quota shortage minimum wage rent consumer producer surplus deadweight loss DWL welfare',
+      'oferta demanda competencia perfecta equilibrio cantidad impuestos recaudación incidencia IVA subvención subsidio precio máximo mínimo cuota escasez salario excedente pérdida irrecuperable peso muerto bienestar',
+      'Angebot Nachfrage vollkommene Konkurrenz Gleichgewicht Marktgleichgewicht Steuer Mengensteuer Wertsteuer Steuerinzidenz Subvention Höchstpreis Mindestpreis Mindestlohn Quote Konsumentenrente Produzentenrente Wohlfahrtsverlust',
     ),
   ),
   monopoly: entry(
@@ -62,17 +62,29 @@ export const modelIndex = {
   'arc-elasticity': entry(
     'elasticity',
     phrase('Arc price elasticity', 'Elasticidad precio arco', 'Bogenelastizität'),
-    phrase('midpoint method inelastic PED', 'método del punto medio', 'Preiselastizität Mittelwertmethode'),
+    phrase(
+      'demand supply midpoint method inelastic PED PES',
+      'demanda oferta método del punto medio',
+      'Preiselastizität Nachfrage Angebot Mittelwertmethode',
+    ),
   ),
   'income-elasticity': entry(
     'elasticity',
     phrase('Income elasticity', 'Elasticidad renta', 'Einkommenselastizität'),
-    phrase('normal inferior goods midpoint YED', 'ingreso bienes normales inferiores', 'normales inferiores Gut'),
+    phrase(
+      'demand normal inferior goods midpoint YED',
+      'demanda ingreso bienes normales inferiores',
+      'Nachfrage normales inferiores Gut',
+    ),
   ),
   'cross-elasticity': entry(
     'elasticity',
     phrase('Cross-price elasticity', 'Elasticidad cruzada', 'Kreuzpreiselastizität'),
-    phrase('substitutes complements midpoint XED', 'sustitutivos complementarios', 'Substitute Komplemente'),
+    phrase(
+      'demand substitutes complements midpoint XED',
+      'demanda sustitutivos complementarios',
+      'Nachfrage Substitute Komplemente',
+    ),
   ),
   'static-game': entry(
     'games',
