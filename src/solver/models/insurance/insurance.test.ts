@@ -1,10 +1,14 @@
+import * as fc from 'fast-check';
+
 import {
   expectNear,
   expectNoneBetter,
+  extremeNumber,
   forSolved,
   problemsOf,
   testRegimes,
   textbookNumber,
+  valuesOf,
 } from '../../../testing/problems';
 
 const loss = { W: 100, L: 64, p: 0.5 };
@@ -26,6 +30,7 @@ testRegimes('insurance', [
   ['the log of 0', { ...loss, L: 100, utility: 'log' }, { status: 'invalid', message: 'ln 0' }],
   ['a lottery', lottery, { expectedValue: 79, expectedUtility: 8.5, certaintyEquivalent: 72.25, maxPremium: undefined }],
   ['a sure thing in thirds', { risk: 'lottery', w1: 7, p1: 1 / 3, w2: 7, p2: 1 / 3, w3: 7, p3: 1 / 3 }, { riskPremium: 0 }],
+  ['two overflows do not cancel', { risk: 'lottery', utility: 'power', gamma: 60, w1: 1e6, p1: 0.25, w2: 5e5, p2: 0.25, w3: 10, p3: 0.5 }, { status: 'invalid', message: 'too large' }],
   ['probabilities short of 1', { ...lottery, p2: 0.7 }, { status: 'invalid', message: 'add up to 0.95' }],
   ['a gap in the outcomes', { ...lottery, w4: 1, p4: 0 }, { status: 'invalid', message: 'in order' }],
 ]);
@@ -40,5 +45,25 @@ test('the certainty equivalent is as good as the risk, and no other cover is bet
       expectNear(values.maxPremium, values.fairPremium + values.riskPremium, W);
       if (coverPrice) expectNoneBetter((cover) => expected(cover, coverPrice * cover), values.optimalCover, L);
     },
+  );
+});
+
+test('at any exponent, the certainty equivalent is right or the problem is refused', () => {
+  const lotteries = problemsOf('insurance', extremeNumber, { risk: 'lottery', utility: 'power' });
+  fc.assert(
+    fc.property(lotteries, fc.integer({ min: 2, max: 200 }), (problem, gamma) => {
+      const { inputs } = problem;
+      const { status, certaintyEquivalent } = valuesOf({ ...problem, inputs: { ...inputs, gamma } });
+      if (status === 'invalid') return;
+      // Measured against the best outcome, no utility overflows.
+      const outcomes = [1, 2, 3, 4, 5, 6].filter((number) => inputs[`w${number}`]);
+      const best = Math.max(...outcomes.map((number) => inputs[`w${number}`]));
+      const mean = outcomes.reduce(
+        (sum, number) => sum + inputs[`p${number}`] * (inputs[`w${number}`] / best) ** gamma,
+        0,
+      );
+      expectNear(certaintyEquivalent, best * mean ** (1 / gamma));
+    }),
+    { numRuns: 1000 },
   );
 });
