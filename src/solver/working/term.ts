@@ -107,6 +107,11 @@ export function combine(operator: Operator, first: Operand, second?: Operand): T
   return new Term(evaluate(operator, left.value, right?.value ?? 0), operator, undefined, left, right);
 }
 
+/** Prints its max only where that changes the number. */
+export function atLeastZero(term: Term): Term {
+  return term.value < 0 ? combine('max', 0, term) : term;
+}
+
 export function total(terms: Term[]): Term {
   return terms.reduce((sum, term) => sum.plus(term));
 }

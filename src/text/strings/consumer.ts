@@ -206,7 +206,7 @@ export const intertemporalText = {
   borrowing: phrase('Borrowing', 'Préstamo', 'Kredit'),
   presentValue: phrase('Present value of income', 'Valor actual de la renta', 'Barwert des Einkommens'),
   futureValue: phrase('Future value of income', 'Valor futuro de la renta', 'Endwert des Einkommens'),
-  position: phrase('The consumer is', 'El consumidor es', 'Der Haushalt ist'),
+  position: phrase('Saver or borrower', 'Ahorrador o prestatario', 'Sparer oder Kreditnehmer'),
   saver: phrase('saver', 'ahorrador', 'Sparer'),
   borrower: phrase('borrower', 'prestatario', 'Kreditnehmer'),
   neither: phrase('neither saver nor borrower', 'ni ahorrador ni prestatario', 'weder Sparer noch Kreditnehmer'),

@@ -42,7 +42,11 @@ export const elasticityText = {
     'Las dos cantidades no pueden ser 0 a la vez.',
     'Die beiden Mengen dürfen nicht beide 0 sein.',
   ),
-  priceTooHigh: phrase('Nobody buys at this price.', 'Nadie compra a este precio.', 'Zu diesem Preis kauft niemand.'),
+  priceTooHigh: phrase(
+    'Nothing is demanded at this price, so there is no elasticity.',
+    'A este precio no se demanda nada, así que no hay elasticidad.',
+    'Zu diesem Preis wird nichts nachgefragt, es gibt also keine Elastizität.',
+  ),
   readQuantity: phrase(
     'Find the quantity demanded at the price.',
     'Calculamos la cantidad demandada a ese precio.',
@@ -64,9 +68,9 @@ export const elasticityText = {
     'Die Elastizität ist das Verhältnis der beiden relativen Änderungen.',
   ),
   bySize: phrase(
-    'By its size against 1, demand is {classification}.',
-    'Comparando su valor absoluto con 1, la demanda es {classification}.',
-    'Nach ihrem Betrag im Vergleich zu 1 ist die Nachfrage {classification}.',
+    'By its size against 1, the quantity’s response is {classification}.',
+    'Comparando su valor absoluto con 1, la respuesta de la cantidad es {classification}.',
+    'Nach ihrem Betrag im Vergleich zu 1 reagiert die Menge {classification}.',
   ),
   bySign: phrase('Its sign says: {meaning}.', 'Su signo indica: {meaning}.', 'Ihr Vorzeichen besagt: {meaning}.'),
 };

@@ -1,6 +1,6 @@
 import { valueLabels } from '../../../text/strings/economics';
 import { elasticityText as text } from '../../../text/strings/elasticity';
-import { concludeNoMeeting, DEMAND_FIELDS, demandTemplate, quantityDemanded, readDemand } from '../../linear/curves';
+import { DEMAND_FIELDS, demandTemplate, quantityDemanded, readDemand } from '../../linear/curves';
 import { drawDemand, drawPriceLine, markOutcome } from '../../linear/marketFigure';
 import { defineModel } from '../../model';
 import { param, PER_UNIT } from '../../params';
@@ -23,7 +23,7 @@ function work(sheet: Worksheet): void {
     if (isBought) markOutcome(figure, { quantity, price });
     else drawPriceLine(figure, valueLabels.price, price);
   });
-  if (!isBought) return concludeNoMeeting(sheet, text.priceTooHigh);
+  if (!isBought) return sheet.conclude('no_solution', text.priceTooHigh);
   sheet.report('quantity', valueLabels.quantityDemanded, quantity);
   reportElasticity(
     sheet,

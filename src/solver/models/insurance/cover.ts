@@ -1,5 +1,5 @@
 import { insuranceLabels as labels, insuranceText as text } from '../../../text/strings/insurance';
-import { combine, ONE, type Term, ZERO } from '../../working/term';
+import { atLeastZero, ONE, type Term, ZERO } from '../../working/term';
 import type { Worksheet } from '../../working/worksheet';
 import type { Attitude } from './attitude';
 
@@ -18,7 +18,7 @@ function deriveCover(sheet: Worksheet, attitude: Attitude, maxPremium: Term): Te
     .times(W)
     .minus(W.minus(L))
     .over(ONE.minus(price).plus(k.times(price)));
-  return sheet.derive('K', cover.value < 0 ? combine('max', 0, cover) : cover);
+  return sheet.derive('K', atLeastZero(cover));
 }
 
 /** The cover K, from 0 to L, that gives the highest expected utility at the price q for each unit. */

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { expectNear, forSolved, problemsOf, testRegimes, textbookNumber, valuesOf } from '../../../testing/problems';
 import { solve } from '../..';
 
@@ -30,11 +32,12 @@ testRegimes(id, [
   ['a subsidy that makes the price negative', { ...base, policy: 'subsidy', subsidy: 70 }, negativePrice],
   ['a ceiling', { ...base, policy: 'ceiling', ceiling: 30 }, { quantity: 20, quantityDemanded: 35, shortage: 15, consumerSurplus: 1000, producerSurplus: 200, deadweightLoss: 150 }],
   ['a ceiling at the free price', { ...base, policy: 'ceiling', ceiling: 40 }, { ...unchanged, shortage: 0 }],
-  ['a ceiling that stops trade', { ...base, policy: 'ceiling', ceiling: 10 }, { ...noMeeting, deadweightLoss: 1350 }],
+  ['a ceiling that stops trade', { ...base, policy: 'ceiling', ceiling: 4 }, { status: 'corner', message: 'nobody sells', quantity: 0, quantityDemanded: 48, quantitySupplied: 0, shortage: 48, freePrice: 40, deadweightLoss: 1350 }],
   ['a floor', { ...base, policy: 'floor', floor: 60 }, { quantity: 20, excessSupply: 30, consumerSurplus: 400, producerSurplus: 800, deadweightLoss: 150 }],
   ['a floor that leaves only free units', { ...belowAxis, policy: 'floor', floor: 80 }, { quantity: 10, producerSurplus: 800, deadweightLoss: 1300 }],
   ['a floor below the free price', { ...base, policy: 'floor', floor: 5 }, { ...unchanged, excessSupply: 0 }],
-  ['a floor that stops trade', { ...base, policy: 'floor', floor: 100 }, { ...noMeeting, quantity: 0 }],
+  ['a floor that stops trade', { ...base, policy: 'floor', floor: 100 }, { status: 'corner', message: 'nobody buys', quantity: 0, quantityDemanded: 0, excessSupply: 90, deadweightLoss: 1350 }],
+  ['a floor that stops trade at a negative free price', { a: 10, b: 1, c: -30, d: 1, policy: 'floor', floor: 20 }, negativePrice],
   ['a quota', { ...base, policy: 'quota', quota: 20 }, { price: 60, quotaRent: 600, producerSurplus: 800, deadweightLoss: 150 }],
   ['a quota at the free quantity', { ...base, policy: 'quota', quota: 30 }, { ...unchanged, quotaRent: 0 }],
 ]);
@@ -71,4 +74,15 @@ test('the steps follow the regime', () => {
   const steps = (inputs, policy) => solve({ modelId: id, inputs, options: { policy } }).steps.join('\n');
   expect(steps({ ...base, ceiling: 30 }, 'ceiling')).toMatch(/keenest buyers[^]*Consumer surplus is the trapezoid/);
   expect(steps(belowAxis, 'none')).toMatch(/Some books[^]*= 800\n/);
+});
+
+test('only a tax, or curves that lie apart, are said not to meet', () => {
+  fc.assert(
+    fc.property(problemsOf(id), (problem) => {
+      const { a, b, c, d } = problem.inputs;
+      const free = solve({ ...problem, inputs: { a, b, c, d }, options: { ...problem.options, policy: 'none' } });
+      if (/tax/i.test(problem.options!.policy) || free.message?.includes('do not meet')) return;
+      expect(solve(problem).message ?? '').not.toContain('do not meet');
+    }),
+  );
 });

@@ -52,7 +52,7 @@ export const competitiveMarket = defineModel({
   ],
   equations: marketTemplates,
   work,
-  headline: ['quantity', 'price'],
+  headline: ['quantity', 'price', 'shortage', 'excessSupply'],
   examples: [
     {
       inputs: { a: 120, b: 4, c: -30, d: 2, tax: 3 },

@@ -29,7 +29,7 @@ import {
 import { consumerSurplus, producerSurplus } from '../../linear/surplus';
 import { defineModel } from '../../model';
 import { OPTIONAL, param, PER_UNIT, ZERO_OR_MORE } from '../../params';
-import { combine, HALF, type Term, ZERO } from '../../working/term';
+import { atLeastZero, HALF, type Term, ZERO } from '../../working/term';
 import type { Worksheet } from '../../working/worksheet';
 
 interface Country {
@@ -45,7 +45,6 @@ interface Position {
 }
 
 function derivePosition(sheet: Worksheet, { demand, supply }: Country, price: Term, mark = ''): Position {
-  const atLeastZero = (quantity: Term): Term => (quantity.value < 0 ? combine('max', 0, quantity) : quantity);
   return {
     price,
     demanded: sheet.derive(`Qd${mark}`, atLeastZero(quantityDemanded(demand, price))),

@@ -8,7 +8,7 @@ import {
   supplyPrice,
 } from '../../../linear/curves';
 import { drawPriceLine } from '../../../linear/marketFigure';
-import { combine, type Term, ZERO } from '../../../working/term';
+import { atLeastZero, type Term, ZERO } from '../../../working/term';
 import type { Wording } from '../../../working/wording';
 import {
   drawMarket,
@@ -38,8 +38,7 @@ function refusesFreePrice(market: TradingMarket, overlay: Overlay): boolean {
 
 /** The cost of the last unit traded, which is never below 0. */
 function deriveLastCost({ sheet, supply }: TradingMarket, quantity: Term): Term {
-  const cost = supplyPrice(supply, quantity);
-  return sheet.derive('Ps', cost.value < 0 ? combine('max', 0, cost) : cost);
+  return sheet.derive('Ps', atLeastZero(supplyPrice(supply, quantity)));
 }
 
 export function applyPriceControl(market: TradingMarket, kind: keyof typeof PRICE_CONTROLS): void {
@@ -50,11 +49,8 @@ export function applyPriceControl(market: TradingMarket, kind: keyof typeof PRIC
   const drawLine = (figure: Figure): void => drawPriceLine(figure, policyNames[kind], price);
   const line = { draw: drawLine, prices: price.value < 5 * demand.a.value ? [price] : [] };
 
-  const isBinding = isCeiling ? free.price.exceeds(price) : price.exceeds(free.price);
-  const leavesTrade = isCeiling ? price.exceeds(supply.c) : demand.a.exceeds(price);
-  if (isBinding && !leavesTrade) return stopTrade(market, line, stops);
   if (refusesFreePrice(market, line)) return;
-  if (!isBinding) {
+  if (!(isCeiling ? free.price.exceeds(price) : price.exceeds(free.price))) {
     noteSlack(market, slack);
     return settleFreely(market, line, {
       quantityDemanded: free.quantity,
@@ -63,24 +59,37 @@ export function applyPriceControl(market: TradingMarket, kind: keyof typeof PRIC
     });
   }
 
-  const demanded = sheet.step(binds).derive('Qd', quantityDemanded(demand, price));
-  const supplied = sheet.derive('Qs', quantitySupplied(supply, price));
+  const demanded = sheet.step(binds).derive('Qd', atLeastZero(quantityDemanded(demand, price)));
+  const supplied = sheet.derive('Qs', atLeastZero(quantitySupplied(supply, price)));
   const [short, long] = isCeiling ? [supplied, demanded] : [demanded, supplied];
   const gap = sheet.derive(labels[gapKey], long.minusExactly(short));
+  const isTrading = short.value > 0;
+  const reportGap = (): void => {
+    sheet.reportAll(labels, { quantityDemanded: demanded, quantitySupplied: supplied });
+    sheet.report(gapKey, labels[gapKey], gap);
+  };
+  const draw = (figure: Figure): void => {
+    drawLine(figure);
+    figure.mark([long, price], '', isCeiling ? 'demand' : 'supply', isTrading ? 'x' : 'both');
+    // With no trade the gap starts at the axis, so the mark already measures it.
+    if (isTrading) figure.measure(labels[gapKey], 'third', [short, price], [long, price], { lane: isCeiling ? -1 : 1 });
+  };
+  const quantities = long.value < 6 * free.quantity.value ? [long] : [];
+  if (!isTrading) {
+    sheet.conclude('corner', stops);
+    stopTrade(market, { ...line, draw, quantities }, stops);
+    reportGap();
+    return sheet.reportAll(labels, { consumerSurplus: 0, producerSurplus: 0, totalSurplus: 0 });
+  }
+
   const quantity = sheet.step(text.shortSide).derive('Q', short);
   const lastValue = sheet.derive('Pd', isCeiling ? demandPrice(demand, quantity) : price);
   const lastCost = isCeiling ? sheet.derive('Ps', price) : deriveLastCost(market, quantity);
-
   const trade = isCeiling ? { quantity, price, lastValue } : { quantity, price, lastCost };
-  sheet.reportAll(labels, { quantity, price, quantityDemanded: demanded, quantitySupplied: supplied });
-  sheet.report(gapKey, labels[gapKey], gap);
+  sheet.reportAll(labels, { quantity, price });
+  reportGap();
   reportWelfare(market, trade, () => lostTrades(market, quantity, lastValue.minusExactly(lastCost)));
-  const draw = (figure: Figure): void => {
-    drawLine(figure);
-    figure.mark([long, price], '', isCeiling ? 'demand' : 'supply', 'x');
-    figure.measure(labels[gapKey], 'third', [short, price], [long, price], { lane: isCeiling ? -1 : 1 });
-  };
-  drawMarket(market, { draw, quantities: long.value < 6 * free.quantity.value ? [long] : [] }, trade);
+  drawMarket(market, { draw, quantities }, trade);
 }
 
 export function applyQuota(market: TradingMarket): void {

@@ -1,7 +1,7 @@
 import { curveText, symbols, valueLabels } from '../../../../text/strings/economics';
 import { marketLabels, marketText as text } from '../../../../text/strings/market';
 import type { Figure } from '../../../figure/figure';
-import { concludeNoMeeting, type Demand, demandPrice, type Outcome, type Supply } from '../../../linear/curves';
+import { type Demand, demandPrice, type Outcome, type Supply } from '../../../linear/curves';
 import {
   betweenCurves,
   drawDemand,
@@ -117,7 +117,6 @@ export function settleFreely(
 /** The policy leaves nothing to trade, so the whole surplus is lost. */
 export function stopTrade(market: TradingMarket, overlay: Overlay, cause: Wording): void {
   const { sheet, demand, supply, free } = market;
-  concludeNoMeeting(sheet, cause);
   const quantity = sheet.step(cause).derive('Q', ZERO);
   sheet.report('quantity', labels.quantity, quantity);
   if (free.price.value < 0) return drawMarket(market, overlay);

@@ -50,8 +50,8 @@ function findTrade(market: Market, wedge: Wedge): WedgedTrade | undefined {
     .step(wedge.reason, equateCurves(demand, wedge.shifted))
     .derive('Q', crossing(demand, wedge.shifted));
   if (!demand.a.exceeds(wedge.shifted.c)) {
+    concludeNoMeeting(sheet, free && text.taxStops);
     if (free) stopTrade({ ...market, free }, shiftedCurve(wedge), text.taxStops);
-    else concludeNoMeeting(sheet);
     return undefined;
   }
   const price = sheet.step(text.twoPrices).derive('Pd', crossingPrice(demand, wedge.shifted, quantity));
