@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { TapShield } from './src/components/TapShield';
 import { useLaunch } from './src/hooks/useLaunch';
 import { Tabs } from './src/navigation/Tabs';
 import { useSettings } from './src/state/settings';
@@ -18,6 +19,7 @@ export function App(): ReactElement | null {
       <ErrorBoundary>
         <Tabs />
       </ErrorBoundary>
+      <TapShield />
     </SafeAreaProvider>
   );
 }

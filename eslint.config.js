@@ -11,7 +11,7 @@ const LAYERS = {
   chart: ['solver', 'text', 'theme'],
   storage: ['solver', 'text'],
   state: ['storage', 'solver', 'text'],
-  hooks: ['state', 'text', 'theme'],
+  hooks: ['state', 'storage', 'text', 'theme'],
   components: ['hooks', 'state', 'storage', 'solver', 'text', 'theme'],
   screens: ['navigation/routes.ts', 'components', 'hooks', 'state', 'storage', 'chart', 'solver', 'text', 'theme'],
 };

@@ -7,6 +7,7 @@ const saved = [
   record('Old', 1, { modelId: 'gone' }),
   ...[2, 3, 4, 5, 6, 7].map((order) => record('More', order)),
 ];
+const stored = { saved, 'saved-corrupt-1': '[{"cut' };
 
 /** Visits every screen and dialog, and calls `inspect` on each. */
 async function tour(app: App, inspect: (place: string) => Promise<void>) {
@@ -20,7 +21,10 @@ async function tour(app: App, inspect: (place: string) => Promise<void>) {
   await visit('search', 'model-cournot');
   await visit('form with an error', 'error-a', 'model-competitive-market', 'field-a', 'field-c');
   await visit('result', 'steps', 'example', 'example', 'solve', 'steps-toggle');
+  await app.find('what-if').press('PageUp');
+  await visit('result with a changed input', 'what-if-changed');
   await visit('save dialog', 'title-input', 'save');
+  await visit('update dialog', 'title-copy', 'title-confirm', 'save');
   await visit(
     'result with a note',
     'message',
@@ -31,15 +35,26 @@ async function tour(app: App, inspect: (place: string) => Promise<void>) {
     'example',
     'solve',
   );
+  await app.tap('tab-solve', 'model-cournot', 'no-cost-c1');
+  await app.type({ a: '1.250', c2: '0' });
+  await visit('form with a question and no cost', 'choice-a-1');
   await visit('classic games', 'classic-5', 'tab-solve', 'model-static-game', 'classics');
   await visit('4×4 grid', 'payoff-3-3-1', 'classic-5', 'rows-4', 'columns-4');
   await visit('game result', 'steps', 'rows-3', 'columns-3', 'solve', 'steps-toggle');
-  await visit('saved', 'saved-row', 'tab-saved');
+  await visit('saved, with damage', 'recover', 'tab-saved');
+  await visit('discard dialog', 'recover-decline-confirm', 'recover-decline');
+  await app.tap('recover-decline-confirm', 'row-menu', 'row-edit');
+  await app.type({ a: '130' });
+  await visit('form with an unfinished edit', 'unfinished', 'back', 'row-menu', 'row-edit');
+  await visit('saved', 'saved-row', 'back');
   await visit('row menu', 'row-rename', 'row-menu');
   await visit('rename dialog', 'title-input', 'row-rename');
   await visit('undo toast', 'toast-action', 'dialog-cancel', 'row-menu', 'row-delete');
   await visit('settings', 'about', 'tab-settings');
-  await visit('delete dialog', 'delete-all-confirm', 'delete-all');
+  await app.tap('paste-problems');
+  await app.find('paste-input').fill(JSON.stringify(saved));
+  await visit('paste dialog', 'error-paste');
+  await visit('delete dialog', 'delete-all-confirm', 'dialog-cancel', 'delete-all');
   await visit('no saved problems', 'saved-empty', 'delete-all-confirm', 'tab-saved');
 }
 
@@ -48,7 +63,7 @@ function layoutFaults(): string[] {
   const shown = (selector) =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter((element) => element.checkVisibility());
   const name = (element) => element.dataset.testid ?? element.textContent;
-  const small = shown('button, input, [role=radio], [role=tab], [role=switch], [role=slider]').filter(
+  const small = shown('button, input, [role=radio], [role=checkbox], [role=tab], [role=switch], [role=slider]').filter(
     (element) => Math.min(element.offsetWidth, element.offsetHeight) < 48,
   );
   const cut = shown('.words:not(.one-line, .clamped)').filter((element) => {
@@ -62,7 +77,7 @@ test.use({ reducedMotion: 'reduce' });
 
 test('no screen or dialog has a serious axe finding, or sends a request beyond its origin', async ({ app, page }) => {
   test.slow();
-  await app.launch({ saved });
+  await app.launch(stored);
   await tour(app, async (place) => {
     const { violations } = await new AxeBuilder({ page }).analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
@@ -82,13 +97,13 @@ for (const [width, locale] of [
 ] as const) {
   test(`at ${width} px in ${locale}, targets are 48 px and no text is cut`, async ({ app, page }) => {
     await page.setViewportSize({ width, height: 640 });
-    await app.launch({ saved, settings: { locale } });
+    await app.launch({ ...stored, settings: { locale } });
     await tour(app, async (place) => expect.soft(await page.evaluate(layoutFaults), place).toEqual([]));
   });
 }
 
 test('text at 200 % is not cut', async ({ app, page }) => {
-  await app.launch({ saved });
+  await app.launch(stored);
   // As a phone's text size does, this leaves everything but the text alone. Saved rows read that setting themselves.
   const doubleText = () => {
     const texts = [...document.querySelectorAll<HTMLElement>('.words, input')].filter(
@@ -130,6 +145,7 @@ test('a problem is solved and saved by keyboard alone', async ({ app, page }) =>
     ['model-monopoly', '\n'],
     ['option-demandForm-direct', ' '],
     ['field-a', '100\n2\n'],
+    ['no-cost-c', ' '],
     ['solve', '\n'],
     ['save', ' '],
     ['title-input', 'By keys\n'],

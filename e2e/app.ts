@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { expect, type Locator, type Page, test as base } from '@playwright/test';
 
 import { hostFolder } from '../scripts/hostFolder';
@@ -9,6 +11,15 @@ export function record(title: string, order: number, fields = {}) {
   const date = '2027-01-05T12:00:00.000Z';
   const problem = { modelId: 'competitive-market', inputs: { a: 100, b: 2, c: 10, d: 1 } };
   return { ...problem, id: `id-${order}`, title, createdAt: date, updatedAt: date, order, ...fields };
+}
+
+/** Runs in the page. */
+export function breakStorage(method: 'getItem' | 'setItem') {
+  const original = Storage.prototype[method];
+  Storage.prototype[method] = () => {
+    throw new Error('refused');
+  };
+  Object.assign(window, { mendStorage: () => Object.assign(Storage.prototype, { [method]: original }) });
 }
 
 /** The app as a student handles it, with a finger. */
@@ -34,6 +45,8 @@ export class App {
   }
 
   async tap(...testIds: string[]) {
+    // A tab in the background draws one frame a second.
+    await this.page.bringToFront();
     for (const testId of testIds) await this.find(testId).first().tap();
   }
 
@@ -45,6 +58,13 @@ export class App {
 
   async type(texts: Record<string, string>) {
     for (const [key, text] of Object.entries(texts)) await this.find(`field-${key}`).fill(text);
+  }
+
+  /** Of a 2×2 game, cell by cell. */
+  async typePayoffs(...payoffs: (number | string)[]) {
+    for (const [index, payoff] of payoffs.entries()) {
+      await this.find(`payoff-${index >> 2}-${(index >> 1) & 1}-${index & 1}`).fill(String(payoff));
+    }
   }
 
   async solve(id: string, texts: Record<string, string>, ...options: string[]) {
@@ -77,9 +97,44 @@ export class App {
     return (await this.stored('saved'))?.map(({ title }) => title);
   }
 
+  /** Two taps on one spot, 150 ms apart, whatever lies there by the second. */
+  async doubleTap(target: Locator) {
+    await target.scrollIntoViewIfNeeded();
+    await this.shieldGone();
+    const box = (await target.boundingBox())!;
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const session = await this.page.context().newCDPSession(this.page);
+    const tap = (at) => [
+      session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] }),
+      session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+    ];
+    // The second does not wait for the page, so a busy machine cannot delay it past the shield.
+    await Promise.all([...tap({ x, y }), sleep(150).then(() => Promise.all(tap({ x: x + 4, y: y - 3 })))]);
+    await this.shieldGone();
+  }
+
+  /** Playwright's own taps wait for this by themselves. */
+  shieldGone() {
+    return expect(this.page.getByTestId('tap-shield')).toHaveCount(0);
+  }
+
+  /** A second browser tab on the same storage. */
+  async anotherTab() {
+    const other = new App(await this.page.context().newPage(), this.url);
+    await other.launch();
+    return other;
+  }
+
+  /** Makes a method of localStorage throw, and returns what mends it. */
+  async breakStorage(method: 'getItem' | 'setItem') {
+    await this.page.evaluate(breakStorage, method);
+    return () => this.page.evaluate('mendStorage()');
+  }
+
   /** Real touch events: a finger lands in the middle of the target and stays down until it is lifted. */
   async touch(target: Locator) {
     await target.scrollIntoViewIfNeeded();
+    await this.shieldGone();
     const session = await this.page.context().newCDPSession(this.page);
     const box = (await target.boundingBox())!;
     const at = { x: box.x + box.width / 2, y: box.y + box.height / 2 };

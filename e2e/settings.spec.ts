@@ -58,3 +58,35 @@ test('Delete all asks first and keeps the settings, and About names the version'
   await expect(app.find('decimals')).toHaveText('3');
   await expect(app.find('about')).toHaveText(`${appJson.expo.name} · Version ${appJson.expo.version}`);
 });
+
+test.describe(() => {
+  test.use({ locale: 'es-MX' });
+  test('a Mexican phone reads and writes a decimal dot, until Settings says otherwise', async ({ app }) => {
+    await app.launch();
+    await app.solve('cobb-douglas-utility', { alpha: '1', beta: '1', M: '$12,000', px: '1.125', py: '5' });
+    await app.expectValues({ x: '5333.33', y: '1200.00' });
+    await app.tap('tab-settings', 'mark-comma', 'tab-solve');
+    await app.expectValues({ x: '5333,33', y: '1200,00' });
+    await app.tap('edit-inputs');
+    await expect(app.find('field-M')).toHaveValue('12000');
+    await expect(app.find('field-px')).toHaveValue('1,125');
+  });
+});
+
+test.describe(() => {
+  test.use({ locale: 'fr-FR' });
+  test('a doubtful number is a question with two buttons, in a field and in a payoff', async ({ app }) => {
+    await app.launch();
+    await app.openModel('competitive-market');
+    await app.type({ a: '100', b: '1,859 €', c: '10', d: '1' });
+    await expect(app.find('solve')).toBeDisabled();
+    await expect(app.page.getByTestId(/^choice-b-/)).toHaveText(['1859', '1.859']);
+    await app.tap('choice-b-1', 'solve');
+    await app.expectValues({ quantity: '31.48' });
+    await app.tap('tab-solve');
+    await app.openModel('static-game');
+    await app.typePayoffs('-1,250');
+    await app.tap('choice-payoff-0-0-0-0');
+    await expect(app.find('payoff-0-0-0')).toHaveValue('-1250');
+  });
+});

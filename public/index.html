@@ -65,7 +65,7 @@
           content: attr(data-glyph);
         }
       }
-      :not(input):focus-visible {
+      :not(input, textarea):focus-visible {
         outline: 2px solid #35ff88;
       }
       [data-touchable] {

@@ -113,3 +113,37 @@ test('after a crash there is a way back, and the draft is still there', async ()
   await openModel(catalogue[1]);
   expect(screen.getByTestId('field-a')).toHaveDisplayValue('100');
 });
+
+test('a second press on the spot of the last one waits for 350 ms, and a press elsewhere does not', async () => {
+  await openSavedWith('a');
+  const pressAt = async (testId, pageX) =>
+    fireEvent.press(await screen.findByTestId(testId), { nativeEvent: { pageX, pageY: 400 } });
+  await pressAt('tab-settings', 300);
+  await pressAt('delete-all', 200);
+  await pressAt('delete-all-confirm', 205);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(await storedTitles()).toEqual(['a']);
+  await settle();
+  await pressAt('delete-all-confirm', 205);
+  await settle();
+  expect(await storedTitles()).toEqual([]);
+});
+
+test('the slider leaves a vertical swipe to the scroll view, and holds the scroll view during a drag', async () => {
+  await openSavedWith('a');
+  fireEvent.press(screen.getByText('a'));
+  const slider = await screen.findByTestId('what-if');
+  const send = (name, pageX, pageY) =>
+    act(() => void slider.props[name]({ nativeEvent: { pageX, pageY, locationX: pageX, layout: { width: 300 } } }));
+  const isHeld = () => screen.root.findAll(({ props }) => props.scrollEnabled === false).length > 0;
+  send('onLayout', 0, 0);
+  send('onResponderGrant', 250, 500);
+  send('onResponderMove', 255, 450);
+  expect([slider.props.onResponderTerminationRequest(), isHeld()]).toEqual([true, false]);
+  send('onResponderRelease', 255, 450);
+  expect(screen.queryByTestId('what-if-changed')).toBeNull();
+  send('onResponderGrant', 200, 500);
+  send('onResponderMove', 286, 505);
+  expect([slider.props.onResponderTerminationRequest(), isHeld()]).toEqual([false, true]);
+  expect(screen.getByTestId('what-if-changed')).toHaveTextContent('What if d = 2.5');
+});

@@ -15,7 +15,7 @@ export interface Axis {
   widest: string;
 }
 
-export function makeAxis(from: number, to: number, { locale, decimals }: Display): Axis {
+export function makeAxis(from: number, to: number, { mark, decimals }: Display): Axis {
   const isUsable = to - from > Math.max(1e-290, Math.abs(to) * 1e-12) && to - from < 1e300;
   const [low, high] = isUsable ? [from, to] : [0, 1];
   const order = magnitude(high - low);
@@ -28,8 +28,8 @@ export function makeAxis(from: number, to: number, { locale, decimals }: Display
     low,
     high,
     ticks: multiplesBetween(low, high, roundStep((high - low) / MAX_INTERVALS)),
-    unit: power === 0 ? '' : ` (${printScientific(shiftPoint(1, power), locale).slice(1)})`,
-    print: (value) => printPlain(roundTo(power === 0 ? value : shiftPoint(value, -power), places), locale),
+    unit: power === 0 ? '' : ` (${printScientific(shiftPoint(1, power), mark).slice(1)})`,
+    print: (value) => printPlain(roundTo(power === 0 ? value : shiftPoint(value, -power), places), mark),
     widest: `${low < 0 ? '−' : ''}${'4'.repeat(wholeDigits + places)}${places > 0 ? '.' : ''}`,
   };
 }

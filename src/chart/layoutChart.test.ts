@@ -1,14 +1,11 @@
 import * as fc from 'fast-check';
 
 import { catalogue, solve } from '../solver';
-import { expectNear, extremeNumber, problemsOf, textbookNumber } from '../testing/problems';
-import { LOCALES } from '../text/locale';
+import { displays, expectNear, extremeNumber, problemsOf, textbookNumber } from '../testing/problems';
 import { layoutChart } from './layoutChart';
 
 // The chart's width on a 320 px phone, a 390 px phone and a tablet, and at its narrowest under large text.
 const widths = fc.constantFrom(270, 340, 590, 240);
-const displays = fc.record({ locale: fc.constantFrom(...LOCALES), decimals: fc.integer({ min: 0, max: 6 }) });
-
 function areaOf(polygon) {
   const [x0, y0] = polygon[0];
   const twice = polygon.reduce((sum, [x, y], index) => {
@@ -93,6 +90,7 @@ test.each([1e-3, 1, 1e6, 1e9])(
     const inputs = { a: 100 * scale, b: 2, c: 10 * scale, d: 1 };
     const { plot, dots, labels } = layoutChart(solve({ modelId: 'competitive-market', inputs }).chart!, 270, {
       locale: 'en',
+      mark: '.',
       decimals: 2,
     });
     const { left, right, top, bottom } = plot.box;

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corner, ink, line, size, space, tints } from '../theme/tokens';
+import { space } from '../theme/tokens';
 import { type } from '../theme/typography';
+import { Pill } from './Pill';
 import { Box, Words } from './primitives';
-import { Touchable } from './Touchable';
 
 export interface Chip<Value> {
   value: Value;
   label: string;
   /** For a screen reader, where the label is only a symbol. */
   spoken?: string;
+  isFlagged?: boolean;
 }
 
 interface ChipsProps<Value> {
@@ -29,18 +30,16 @@ export function Chips<Value extends string | number>(props: ChipsProps<Value>): 
     <Box style={styles.group}>
       {showsTitle && <Words style={type.label}>{title}</Words>}
       <Box role="radiogroup" aria-label={title} style={styles.chips}>
-        {chips.map(({ value, label, spoken = label }) => (
-          <Touchable
+        {chips.map(({ value, ...chip }) => (
+          <Pill
             key={value}
+            {...chip}
             testID={`${testIDPrefix}-${value}`}
             role="radio"
-            aria-checked={value === selected}
-            aria-label={spoken}
+            isOn={value === selected}
             onPress={() => onSelect(value)}
-            style={[styles.chip, value === selected && styles.selected]}
-          >
-            <Words style={value === selected ? styles.selectedLabel : styles.label}>{label}</Words>
-          </Touchable>
+            style={styles.chip}
+          />
         ))}
       </Box>
     </Box>
@@ -50,19 +49,5 @@ export function Chips<Value extends string | number>(props: ChipsProps<Value>): 
 const styles = StyleSheet.create({
   group: { gap: space.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  chip: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minWidth: size.target,
-    minHeight: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: corner.round,
-    borderWidth: 1,
-    borderColor: line.strong,
-  },
-  selected: { borderColor: tints.action.text, backgroundColor: tints.action.fill },
-  label: { ...type.label, color: ink.main },
-  selectedLabel: { ...type.label, color: tints.action.text },
+  chip: { flexGrow: 1 },
 });

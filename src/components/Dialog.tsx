@@ -4,17 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../hooks/useLocale';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { savingText } from '../text/strings/screens';
+import { savingText } from '../text/strings/saving';
 import { corner, line, size, space, surface } from '../theme/tokens';
 import { type } from '../theme/typography';
 import { Button } from './Button';
 import { Box, Words } from './primitives';
+import { shielding, TapShield } from './TapShield';
 
 interface DialogProps {
   title: string;
   explanation?: string;
   onClose: () => void;
-
   children: ReactNode;
 }
 
@@ -29,7 +29,6 @@ export function Dialog({ title, explanation, onClose, children }: DialogProps): 
       navigationBarTranslucent
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
-
       aria-label={title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -45,9 +44,10 @@ export function Dialog({ title, explanation, onClose, children }: DialogProps): 
             {children}
             <Button testID="dialog-cancel" label={savingText.cancel[locale]} look="quiet" onPress={onClose} />
           </Box>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden tabIndex={-1} onPress={shielding(onClose)} style={StyleSheet.absoluteFill} />
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

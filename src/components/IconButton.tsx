@@ -13,6 +13,7 @@ interface IconButtonProps {
   /** Draws the icon on a disc. */
   tint?: Tint;
   disabled?: boolean;
+  repeats?: boolean;
   testID?: string;
 }
 

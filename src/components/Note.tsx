@@ -10,6 +10,7 @@ interface NoteProps {
   message: string;
   tint: Tint;
   testID?: string;
+  /** Buttons, which stand side by side where they fit. */
   children?: ReactNode;
 }
 
@@ -20,7 +21,7 @@ export function Note({ heading, message, tint, testID, children }: NoteProps): R
       <Words testID={testID} style={type.body}>
         {message}
       </Words>
-      {children}
+      {children && <Box style={styles.actions}>{children}</Box>}
     </Box>
   );
 }
@@ -33,4 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     borderWidth: 1,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 });

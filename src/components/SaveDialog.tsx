@@ -1,41 +1,51 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useLocale } from '../hooks/useLocale';
-import type { ModelDef, Problem } from '../solver';
+import { type Hand, saveChoices } from '../state/problemInHand';
 import { useSaved } from '../state/saved';
+import { newId } from '../storage/newId';
+import { titlesOf } from '../storage/savedRecords';
+import { translate } from '../text/phrase';
 import { printDate } from '../text/printDate';
-import { savingText as text } from '../text/strings/screens';
+import { savingText as text } from '../text/strings/saving';
+import { copyTitle } from '../text/titles';
 import { Dialog } from './Dialog';
 import { TitleForm } from './TitleForm';
 
 interface SaveDialogProps {
-  model: ModelDef;
-  problem: Problem;
-  /** The saved problem that this one was opened from. */
-  savedKey?: string;
+  hand: Hand;
   onClose: () => void;
 }
 
-export function SaveDialog({ model, problem, savedKey, onClose }: SaveDialogProps): ReactElement {
+export function SaveDialog({ hand, onClose }: SaveDialogProps): ReactElement {
   const locale = useLocale();
-  const { add, update, entries } = useSaved();
-  const [id] = useState(randomUUID);
-  const original = entries.find(({ key }) => key === savedKey);
-  const saveNew = (title: string): void => {
-    void add(id, title, problem);
-    onClose();
+  const { model, link, saveAsNew, update } = useStore(hand);
+  const entries = useSaved((saved) => saved.entries);
+  const [id] = useState(newId);
+  const { original, canUpdate } = saveChoices(link, entries);
+  const saveNew = {
+    label: (original ? text.saveCopy : text.save)[locale],
+    run(title: string): void {
+      saveAsNew(id, title.trim() === original?.title ? copyTitle(title, titlesOf(entries), locale) : title);
+      onClose();
+    },
   };
-  const saveOver = (title: string): void => {
-    void update(savedKey!, title, problem);
-    onClose();
+  const named = { title: original?.title ?? '' };
+  const saveOver = {
+    label: translate(text.update, locale, named),
+    run(title: string): void {
+      update(title);
+      onClose();
+    },
   };
+  const explanation = canUpdate ? text.updateOrCopy[locale] : translate(text.changedElsewhere, locale, named);
   return (
-    <Dialog title={text.saveProblem[locale]} explanation={original && text.updateOrCopy[locale]} onClose={onClose}>
+    <Dialog title={text.saveProblem[locale]} explanation={original && explanation} onClose={onClose}>
       <TitleForm
-        initial={original?.problem?.title ?? `${model.title[locale]} ${printDate(new Date(), locale)}`}
-        confirm={original ? { label: text.update[locale], run: saveOver } : { label: text.save[locale], run: saveNew }}
-        alternative={original && { label: text.saveCopy[locale], run: saveNew }}
+        initial={original?.title ?? `${model.title[locale]} ${printDate(new Date(), locale)}`}
+        confirm={canUpdate ? saveOver : saveNew}
+        alternative={canUpdate ? saveNew : undefined}
       />
     </Dialog>
   );

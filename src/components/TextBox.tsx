@@ -1,7 +1,8 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { corner, face, ink, line, size, space, surface, tints } from '../theme/tokens';
+import { raiseShield, type Spot } from './TapShield';
 
 interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -11,6 +12,7 @@ interface TextBoxProps extends TextInputProps {
 /** A text input whose outline is green with the focus, and red while it is invalid. */
 export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBoxProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
+  const touched = useRef<Spot>(undefined);
   return (
     <TextInput
       // The selection comes a moment after the focus, so it must not be asked for while typing may have begun.
@@ -22,7 +24,11 @@ export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBox
       selectionColor={tints.action.outline}
       aria-invalid={isInvalid}
       {...props}
+      onTouchStart={({ nativeEvent }) => (touched.current = isFocused ? undefined : nativeEvent.changedTouches[0])}
       onFocus={(event) => {
+        // Keys and buttons can move under the finger as the keyboard opens.
+        if (touched.current) raiseShield(touched.current);
+        touched.current = undefined;
         setFocused(true);
         onFocus?.(event);
       }}

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../hooks/useLocale';
-import { MAX_TITLE_LENGTH, titleFault } from '../storage/savedRecords';
 import { translate } from '../text/phrase';
-import { savingText as text } from '../text/strings/screens';
+import { savingText as text } from '../text/strings/saving';
+import { MAX_TITLE_LENGTH, titleFault } from '../text/titles';
 import { face, ink, space } from '../theme/tokens';
 import { type } from '../theme/typography';
 import { Button } from './Button';
@@ -26,7 +26,9 @@ interface TitleFormProps {
 /** The inside of a dialog that asks for a title. */
 export function TitleForm({ initial, confirm, alternative }: TitleFormProps): ReactElement {
   const locale = useLocale();
-  const [title, setTitle] = useState(initial);
+  const [typed, setTitle] = useState<string>();
+  // Until it is typed over, the title follows a rename in another browser tab.
+  const title = typed ?? initial;
   const fault = titleFault(title);
   const message =
     fault === 'blank' ? text.blankTitle[locale] : translate(text.longTitle, locale, { limit: MAX_TITLE_LENGTH });
@@ -40,7 +42,8 @@ export function TitleForm({ initial, confirm, alternative }: TitleFormProps): Re
           autoFocus
           value={title}
           onChangeText={setTitle}
-          onSubmitEditing={() => !fault && confirm.run(title)}
+          // The return key makes no choice for the student.
+          onSubmitEditing={() => !fault && !alternative && confirm.run(title)}
           enterKeyHint="done"
           isInvalid={fault !== undefined}
           style={styles.input}

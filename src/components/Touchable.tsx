@@ -3,16 +3,19 @@ import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyl
 
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { motion } from '../theme/tokens';
+import { shielding } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
+  /** For a control that is meant to be tapped again at once, such as a key. Any other raises the tap shield. */
+  repeats?: boolean;
   children: ReactNode;
 }
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Anything that can be tapped. A press springs it down and back, or only dims it where motion is reduced. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, disabled, repeats, onPress, ...props }: TouchableProps): ReactElement {
   const [rest] = useState(() => new Animated.Value(1));
   const isStill = useReducedMotion();
   const springTo = (toValue: number) => (): void =>
@@ -22,6 +25,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       role="button"
       {...props}
       disabled={disabled}
+      onPress={repeats ? onPress : shielding(onPress)}
       onPressIn={springTo(isStill ? 0.7 : motion.pressedScale)}
       onPressOut={springTo(1)}
       style={[style, disabled ? { opacity: 0.4 } : isStill ? { opacity: rest } : { transform: [{ scale: rest }] }]}

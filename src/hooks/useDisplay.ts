@@ -4,5 +4,5 @@ import { useSettings } from '../state/settings';
 import type { Display } from '../text/locale';
 
 export function useDisplay(): Display {
-  return useSettings(useShallow(({ locale, decimals }) => ({ locale, decimals })));
+  return useSettings(useShallow(({ locale, decimals, markInUse }) => ({ locale, decimals, mark: markInUse() })));
 }

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Problem } from '../solver/types';
+import type { HandRef } from '../state/createDesk';
 
 export type TabRoutes = {
   solve: undefined;
@@ -8,11 +8,11 @@ export type TabRoutes = {
   settings: undefined;
 };
 
-/** The Solve and Saved tabs each have this stack. `savedKey` names the saved problem that is open. */
+/** The Solve and Saved tabs each have this stack. A route names a problem in hand, and holds none of it. */
 export type StackRoutes = {
   List: undefined;
-  Form: { modelId: string; savedKey?: string };
-  Result: { problem: Problem; savedKey?: string };
+  Form: HandRef;
+  Result: HandRef;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,12 +1,9 @@
 import * as fc from 'fast-check';
 
 import { checkLine } from '../testing/arithmetic';
-import { extremeNumber, problemsOf, textbookNumber } from '../testing/problems';
-import { LOCALES } from '../text/locale';
+import { displays, extremeNumber, problemsOf, textbookNumber } from '../testing/problems';
 import { MODEL_IDS, TOPIC_IDS } from '../text/strings/modelIndex';
 import { catalogue, solve } from '.';
-
-const displays = fc.record({ locale: fc.constantFrom(...LOCALES), decimals: fc.integer({ min: 0, max: 6 }) });
 
 test('the first screen lists exactly the models that the solver has, in nine topics', () => {
   expect(catalogue.map(({ id }) => id)).toEqual(MODEL_IDS);
@@ -46,7 +43,9 @@ describe.each(catalogue)('$id', (model) => {
         ).toEqual([]);
         expect(numbers(result.values)).toEqual(numbers(solve(problem).values));
         if (result.status !== 'ok') expect(result.message).toBeTruthy();
-        if (display.locale !== 'en') expect(result.steps.join()).not.toMatch(/\d\.\d/);
+        expect([result.message, ...result.steps, result.chart?.description].join('\n')).not.toMatch(
+          display.mark === ',' ? /\d\.\d/ : /\d,\d/,
+        );
       }),
     );
   });

@@ -6,5 +6,6 @@ export { isSolvable, solve } from './solve';
 export type { GameResult, Inputs, Options, Problem, Result, ResultValue, Status, Step } from './types';
 export { inputFaults, isRecord, MAX_STRATEGIES, MIN_STRATEGIES } from './validate';
 export { type Wording, write } from './working/wording';
-export { defaultStrategyName, PLAYERS } from './models/games/game';
+export { PLAYERS } from './models/games/game';
+export { defaultNames, neutralNames } from './models/games/strategyNames';
 export { restOfSum } from './models/games/rational';

@@ -13,6 +13,8 @@ export interface ParamRules {
   excludesMax?: boolean;
   integer: boolean;
   optional?: boolean;
+  /** Absent means no cost, so the form wants either a number or a tap on "No cost". */
+  isCost?: boolean;
   /** Said in place of the range when the value is 0 or below. */
   explainLow?: (value: number) => Wording | undefined;
   unit?: Phrase;
@@ -61,6 +63,8 @@ export interface ModelSource {
   equations: (options: Options) => Wording[];
   /** What the numbers typed so far stand for. */
   preview?: (inputs: Inputs, options: Options) => Wording[];
+  /** What the inputs under one choice of options say about those under another, with 0 for no cost. */
+  carryOver?: (inputs: Inputs) => Inputs;
   /** Rules between inputs. It runs once each input is valid on its own. */
   check?: (inputs: Inputs, options: Options) => Fault | undefined;
   work: (sheet: Worksheet) => void;

@@ -13,10 +13,11 @@ export const PER_UNIT: Partial<ParamRules> = { unit: unitText.perUnit };
 export const UNITS: Partial<ParamRules> = { unit: unitText.units };
 export const MONEY: Partial<ParamRules> = { unit: unitText.money };
 
-/** A constant marginal cost, which is zero when left empty. */
+/** A constant marginal cost, which is zero when absent. */
 export const COST: Partial<ParamRules> = {
   ...OPTIONAL,
   ...PER_UNIT,
+  isCost: true,
   explainLow: (value) => (value === 0 ? validationText.zeroCost : undefined),
 };
 

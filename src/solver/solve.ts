@@ -1,4 +1,11 @@
-import { closestLocale, DEFAULT_DECIMALS, type Display, isDecimalsSetting } from '../text/locale';
+import {
+  closestLocale,
+  DEFAULT_DECIMALS,
+  type Display,
+  isDecimalsSetting,
+  knownMark,
+  LANGUAGE_MARKS,
+} from '../text/locale';
 import { validationText } from '../text/strings/validation';
 import { findModel } from './catalogue';
 import { Figure } from './figure/figure';
@@ -15,8 +22,8 @@ function once<Value>(compute: () => Value): () => Value {
 
 function present(sheet: Worksheet, headlineKeys: string[], display: Display): Result {
   const words = (wording: Wording): string => write(wording, { ...display });
-  const values = sheet.entries.map(({ key, label, value }) => ({
-    key,
+  const values = sheet.entries.map(({ label, value, ...entry }) => ({
+    ...entry,
     label: words(label),
     value: typeof value === 'number' ? value : words(value),
   }));
@@ -57,9 +64,11 @@ export function isSolvable(problem: Problem): boolean {
   return model !== undefined && problemFault(model, problem) === undefined;
 }
 
-export function solve(problem: Problem, shown?: { locale: string; decimals: number }): Result {
+export function solve(problem: Problem, shown?: { locale: string; decimals: number; mark?: string }): Result {
+  const locale = closestLocale(String(shown?.locale));
   const display: Display = {
-    locale: closestLocale(String(shown?.locale)),
+    locale,
+    mark: knownMark(shown?.mark) ?? LANGUAGE_MARKS[locale],
     decimals: isDecimalsSetting(shown?.decimals) ? shown.decimals : DEFAULT_DECIMALS,
   };
   const model = findModel(problem?.modelId);

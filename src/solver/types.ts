@@ -1,3 +1,4 @@
+import type { Reported } from '../text/printValue';
 import type { ChartSpec } from './figure/chartSpec';
 
 export type Inputs = Record<string, number>;
@@ -16,10 +17,9 @@ export interface Problem {
 
 export type Status = 'ok' | 'no_solution' | 'corner' | 'invalid';
 
-export interface ResultValue {
+export interface ResultValue extends Reported {
   key: string;
   label: string;
-  value: number | string;
 }
 
 export interface Step {

@@ -1,7 +1,15 @@
 import { createMemoryStore } from '../storage/memoryStore';
-import { titleFault } from '../storage/savedRecords';
-import { launch, MARKET, record, storageWith, storedList, storedTitles, toast } from '../testing/savedFixtures';
-import { createSavedStore } from './createSavedStore';
+import {
+  launch,
+  MARKET,
+  record,
+  savedStoreOn,
+  storageWith,
+  storedList,
+  storedTitles,
+  toast,
+} from '../testing/savedFixtures';
+import { titleFault } from '../text/titles';
 import { useToasts } from './toasts';
 
 beforeEach(() => {
@@ -89,7 +97,7 @@ test('storage from a newer version is shown, never written, and the toast says w
 
 test('a save before the launch read has finished loses nothing', async () => {
   const storage = storageWith('old');
-  const { load, add } = createSavedStore(storage).getState();
+  const { load, add } = savedStoreOn(storage).getState();
   await Promise.all([load(), add('1', 'new', MARKET)]);
   expect(storedTitles(storage)).toEqual(['new', 'old']);
 });
@@ -203,4 +211,56 @@ test('a title is trimmed, counted in characters and stored as typed', async () =
     undefined,
     'long',
   ]);
+});
+
+test('a duplicate says that it is a copy, within the limit of a title', async () => {
+  const storage = createMemoryStore({
+    saved: JSON.stringify([record('a', 0), record('b', 1, { title: '👍🏽'.repeat(60) })]),
+  });
+  const saved = await launch(storage);
+  await saved.duplicate(saved.entries[1].problem!);
+  await saved.duplicate(saved.entries[0].problem!);
+  await saved.duplicate(saved.state().entries[0].problem!);
+  expect((await launch(storage)).shown().slice(0, 3)).toEqual(['a (copy 2)', 'a (copy)', `${'👍🏽'.repeat(53)} (copy)`]);
+});
+
+describe('two tabs that have not heard of each other’s changes', () => {
+  const market = (inputs) => ({ ...MARKET, inputs: { ...MARKET.inputs, ...inputs } });
+  const summary = (storage) => storedList(storage).map(({ title, inputs }) => [title, inputs.a, inputs.b]);
+  let storage, one, other;
+  beforeEach(async () => {
+    storage = storageWith('old');
+    [one, other] = [await launch(storage), await launch(storage)];
+  });
+
+  test('save at the same instant', async () => {
+    await Promise.all([one.add('1', 'one', MARKET), other.add('2', 'other', MARKET)]);
+    expect(storedTitles(storage)).toEqual(['other', 'one', 'old']);
+  });
+
+  test.each([false, true])('keep both an update and a rename by Update (rename first: %s)', async (isRenameFirst) => {
+    const steps = [() => one.update('old', 'old', market({ a: 180 })), () => other.update('old', 'new', MARKET)];
+    for (const step of isRenameFirst ? steps.reverse() : steps) await step();
+    expect(summary(storage)).toEqual([['new', 180, 2]]);
+  });
+
+  test('keep both of two updates, and say so', async () => {
+    await Promise.all([one.update('old', 'old', market({ a: 180 })), other.update('old', 'old', market({ b: 3 }))]);
+    expect(summary(storage)).toEqual([
+      ['old (copy)', 100, 3],
+      ['old', 180, 2],
+    ]);
+    expect(toast()).toContain('Saved as a copy');
+  });
+
+  test('do not confirm the rename of a deleted record, and do not lose its update', async () => {
+    await one.removeAll();
+    await other.rename('old', 'new');
+    expect(toast()).toBe('That problem is no longer saved.');
+    await one.add('old', 'old', MARKET);
+    await other.load();
+    await one.removeAll();
+    await other.update('old', 'old', market({ a: 180 }));
+    expect(summary(storage)).toEqual([['old', 180, 2]]);
+  });
 });

@@ -65,3 +65,17 @@ test('settings from a newer version are used and never written', async () => {
   await store.getState().change({ decimals: 1 });
   expect(storage.contents.get('settings')).toBe(text);
 });
+
+test('the decimal mark follows the device’s region, until the language or the setting says otherwise', async () => {
+  const storage = createMemoryStore();
+  const { change, markInUse } = createSettingsStore(storage, 'es-MX').getState();
+  const marks = [markInUse()];
+  for (const settings of [{ locale: 'de' }, { decimalMark: '.' }] as const) {
+    await change(settings);
+    marks.push(markInUse());
+  }
+  expect([marks, (await launch(storage)).getState().markInUse()]).toEqual([['.', ',', '.'], '.']);
+  await change({ decimalMark: undefined });
+  expect(markInUse()).toBe(',');
+  expect(stored(storage)).not.toHaveProperty('decimalMark');
+});

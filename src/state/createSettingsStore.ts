@@ -3,24 +3,26 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { serially } from '../storage/serially';
 import { readSettingsFile, type Settings, settingsFrom, writeSettingsFile } from '../storage/settingsFile';
-import type { Locale } from '../text/locale';
+import { closestLocale, type DecimalMark, usualMark } from '../text/locale';
 import { shellText } from '../text/strings/shell';
 import { showFailure, showWriteFailure } from './toasts';
 
 export interface SettingsState extends Settings {
+  /** A function, because the first call to Intl is too slow for the first screen, which has no numbers. */
+  markInUse: () => DecimalMark;
   load: () => Promise<void>;
   change: (settings: Partial<Settings>) => Promise<void>;
 }
 
-export function createSettingsStore(
-  store: KeyValueStore,
-  deviceLocale: Locale,
-): UseBoundStore<StoreApi<SettingsState>> {
+export type SettingsStore = UseBoundStore<StoreApi<SettingsState>>;
+
+export function createSettingsStore(store: KeyValueStore, deviceTag: string): SettingsStore {
+  const deviceLocale = closestLocale(deviceTag);
   const inTurn = serially();
   // Only what the student changed is merged into storage, so a failed read never costs the other settings.
   let unwritten: Partial<Settings> = {};
 
-  return create<SettingsState>((set) => {
+  return create<SettingsState>((set, get) => {
     async function read(): Promise<void> {
       const file = await readSettingsFile(store);
       set({ ...settingsFrom(file.fields, deviceLocale), ...unwritten });
@@ -42,6 +44,7 @@ export function createSettingsStore(
 
     return {
       ...settingsFrom({}, deviceLocale),
+      markInUse: () => get().decimalMark ?? usualMark(get().locale, deviceTag),
       load: () => inTurn(read).catch(() => showFailure(shellText.settingsUnreadable)),
       change(settings) {
         unwritten = { ...unwritten, ...settings };

@@ -1,24 +1,25 @@
 import {
-  defaultStrategyName,
   type Example,
   type ModelDef,
   type Options,
+  type ParamDef,
   paramsOf,
   type Problem,
   restOfSum,
   withDefaults,
-  write,
 } from '../solver';
 import { carryOver, fieldText } from '../text/fieldText';
-import type { Locale } from '../text/locale';
+import type { DecimalMark, Notation } from '../text/locale';
 import type { NumberKind } from '../text/readNumber';
 
 /** A form as the student left it. */
 export interface Draft {
-  /** The language that the texts are written in, since "1.000" means different things. */
-  locale: Locale;
+  /** How the texts are written, since "1.500" means different things. */
+  notation: Notation;
   /** By field key. Texts of fields that are not shown stay, so that changing an option or resizing loses nothing. */
   texts: Record<string, string>;
+  /** Costs that the student has said are not there. This hides the field's text. */
+  noCost: Record<string, boolean>;
   /** Fields that have had the focus and lost it. */
   left: Record<string, boolean>;
   options: Options;
@@ -41,10 +42,19 @@ export function indices(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
 
-export function blankDraft(model: ModelDef, locale: Locale): Draft {
+export function typedText({ texts, noCost }: Draft, key: string): string {
+  return noCost[key] ? '' : (texts[key] ?? '');
+}
+
+export function hasText({ texts }: Draft): boolean {
+  return Object.values(texts).some((text) => text.trim());
+}
+
+export function blankDraft(model: ModelDef, notation: Notation): Draft {
   return {
-    locale,
+    notation,
     texts: {},
+    noCost: {},
     left: {},
     options: withDefaults(model.options),
     rows: 2,
@@ -53,46 +63,51 @@ export function blankDraft(model: ModelDef, locale: Locale): Draft {
   };
 }
 
-export function defaultName({ rows, columns, locale }: Draft, player: number, strategy: number): string {
-  return write(defaultStrategyName(player, strategy, rows, columns), { locale, decimals: 0 });
+/** Puts an input of a problem into its field. A cost that the problem lacks is no cost. */
+export function withInput(draft: Draft, { key, kind, isCost }: ParamDef, value: number | undefined): Draft {
+  return {
+    ...draft,
+    texts: { ...draft.texts, [key]: value === undefined ? '' : fieldText(value, kind, draft.notation.mark) },
+    noCost: isCost ? { ...draft.noCost, [key]: value === undefined } : draft.noCost,
+  };
 }
 
-function gridFrom(payoffs: number[][][], names: string[][], locale: Locale): Partial<Draft> {
+function gridFrom(payoffs: number[][][], names: string[][], mark: DecimalMark): Partial<Draft> {
   const sum = restOfSum(payoffs[0][0][0], -payoffs[0][0][1]);
   const isConstantSum = payoffs.flat().every(([first, second]) => restOfSum(sum, first) === second);
-  const texts: Draft['texts'] = isConstantSum ? { [SUM_KEY]: fieldText(sum, 'number', locale) } : {};
+  const texts: Draft['texts'] = isConstantSum ? { [SUM_KEY]: fieldText(sum, 'number', mark) } : {};
   payoffs.forEach((cells, row) =>
     cells.forEach((cell, column) =>
-      cell.forEach((payoff, player) => (texts[payoffKey(row, column, player)] = fieldText(payoff, 'number', locale))),
+      cell
+        .slice(0, isConstantSum ? 1 : 2)
+        .forEach((payoff, player) => (texts[payoffKey(row, column, player)] = fieldText(payoff, 'number', mark))),
     ),
   );
   names.forEach((own, player) => own.forEach((name, strategy) => (texts[nameKey(player, strategy)] = name)));
   return { texts, rows: payoffs.length, columns: payoffs[0].length, isConstantSum };
 }
 
-export function draftFromProblem(model: ModelDef, problem: Omit<Problem, 'modelId'>, locale: Locale): Draft {
-  const options = withDefaults(model.options, problem.options);
-  const given = paramsOf(model, options).filter(({ key }) => problem.inputs[key] !== undefined);
-  return {
-    ...blankDraft(model, locale),
-    options,
-    texts: Object.fromEntries(given.map(({ key, kind }) => [key, fieldText(problem.inputs[key], kind, locale)])),
-    ...(problem.payoffs && gridFrom(problem.payoffs, problem.strategyNames ?? [], locale)),
-  };
+export function draftFromProblem(model: ModelDef, problem: Omit<Problem, 'modelId'>, notation: Notation): Draft {
+  const blank = { ...blankDraft(model, notation), options: withDefaults(model.options, problem.options) };
+  if (problem.payoffs) return { ...blank, ...gridFrom(problem.payoffs, problem.strategyNames ?? [], notation.mark) };
+  return paramsOf(model, blank.options).reduce(
+    (draft, param) => withInput(draft, param, problem.inputs[param.key]),
+    blank,
+  );
 }
 
-export function draftFromExample(model: ModelDef, example: Example, locale: Locale): Draft {
-  const [rows, columns] = example.strategies?.map((names) => names.map((name) => name[locale])) ?? [];
-  return draftFromProblem(model, { ...example, strategyNames: rows && [rows, columns] }, locale);
+export function draftFromExample(model: ModelDef, example: Example, notation: Notation): Draft {
+  const [rows, columns] = example.strategies?.map((names) => names.map((name) => name[notation.locale])) ?? [];
+  return draftFromProblem(model, { ...example, strategyNames: rows && [rows, columns] }, notation);
 }
 
-/** The same draft in another language, with every value unchanged. */
-export function draftIn(draft: Draft, model: ModelDef, locale: Locale): Draft {
-  if (draft.locale === locale) return draft;
+/** The same draft in another language or with another decimal mark, with every value unchanged. */
+export function draftIn(draft: Draft, model: ModelDef, notation: Notation): Draft {
+  if (draft.notation.locale === notation.locale && draft.notation.mark === notation.mark) return draft;
   const kindOf = (key: string): NumberKind => model.params.find((param) => param.key === key)?.kind ?? 'number';
   const texts = Object.entries(draft.texts).map(([key, text]) => [
     key,
-    key.startsWith('strategy-') ? text : carryOver(text, kindOf(key), draft.locale, locale),
+    key.startsWith('strategy-') ? text : carryOver(text, kindOf(key), draft.notation, notation),
   ]);
-  return { ...draft, locale, texts: Object.fromEntries(texts) };
+  return { ...draft, notation, texts: Object.fromEntries(texts) };
 }

@@ -1,14 +1,13 @@
 import * as fc from 'fast-check';
 
 import { catalogue, findModel, isSolvable } from '../solver';
-import { extremeNumber, problemsOf } from '../testing/problems';
-import { LOCALES } from '../text/locale';
-import { blankDraft, draftFromProblem, draftIn } from './draft';
+import { extremeNumber, notations, problemsOf } from '../testing/problems';
+import { blankDraft, draftFromProblem, draftIn, payoffKey } from './draft';
 import { readDraft } from './readDraft';
 
 function read(modelId, fields) {
   const model = findModel(modelId)!;
-  const blank = blankDraft(model, 'en');
+  const blank = blankDraft(model, { locale: 'en', mark: '.' });
   return readDraft(model, { ...blank, ...fields, options: { ...blank.options, ...fields.options } });
 }
 
@@ -60,15 +59,53 @@ test('a constant sum fills in player 2', () => {
   expect(problem!.payoffs![0][0]).toEqual([99.9, 0.1]);
 });
 
-test.each(catalogue)('a problem of $id comes back from its form unchanged, across a change of language', (model) => {
-  const locales = fc.constantFrom(...LOCALES);
-  fc.assert(
-    fc.property(problemsOf(model.id, extremeNumber).filter(isSolvable), locales, locales, (problem, from, to) => {
-      const { inputs, payoffs } = readDraft(model, draftIn(draftFromProblem(model, problem, from), model, to)).problem!;
-      expect(JSON.stringify({ inputs, payoffs })).toBe(
-        JSON.stringify({ inputs: problem.inputs, payoffs: problem.payoffs }),
-      );
-    }),
-    { numRuns: 40 },
-  );
+test.each(catalogue)(
+  'a problem of $id comes back from its form unchanged, across a change of language and mark',
+  (model) => {
+    fc.assert(
+      fc.property(problemsOf(model.id, extremeNumber).filter(isSolvable), notations, notations, (problem, from, to) => {
+        const { inputs, payoffs } = readDraft(
+          model,
+          draftIn(draftFromProblem(model, problem, from), model, to),
+        ).problem!;
+        expect(JSON.stringify({ inputs, payoffs })).toBe(
+          JSON.stringify({ inputs: problem.inputs, payoffs: problem.payoffs }),
+        );
+      }),
+      { numRuns: 40 },
+    );
+  },
+);
+
+describe.each(catalogue.filter(({ params }) => params.some(({ key, optional }) => /^c\d?$/.test(key) && optional)))(
+  'in $id',
+  (model) => {
+    const example = model.examples[0];
+    const full = draftFromProblem(model, example, { locale: 'en', mark: '.' });
+    test.each(Object.keys(example.inputs).filter((key) => /^c\d?$/.test(key)))('a skipped %s is not no cost', (key) => {
+      const skipped = { ...full, texts: { ...full.texts, [key]: ' ' } };
+      expect(readDraft(model, skipped).problem).toBeUndefined();
+      expect(readDraft(model, { ...skipped, left: { [key]: true } }).errors[key]).toContain('No cost');
+      const { inputs } = readDraft(model, { ...full, noCost: { [key]: true } }).problem!;
+      expect(inputs).toEqual({ ...example.inputs, [key]: undefined });
+    });
+  },
+);
+
+test('a cost of 0 points to the No cost control', () => {
+  expect(read('stackelberg', { texts: { c1: '0' } }).errors.c1).toContain('choose “No cost”');
+});
+
+test('the form stores only the names that were typed, and shows those that the answer will use', () => {
+  const payoffs = [4, 4, 9, 0, 0, 9, 5, 5].map((payoff, index) => [
+    payoffKey(index >> 2, (index >> 1) & 1, index & 1),
+    String(payoff),
+  ]);
+  const shown = (texts) => Object.values(read('static-game', { texts }).defaultNames);
+  expect(shown(Object.fromEntries(payoffs.slice(1)))).toEqual(['Top', 'Bottom', 'Left', 'Right']);
+  const texts = Object.fromEntries(payoffs);
+  expect(shown(texts)).toEqual(['Defect', 'Cooperate', 'Defect', 'Cooperate']);
+  expect(read('static-game', { texts }).problem!.strategyNames).toBeUndefined();
+  const { strategyNames } = read('static-game', { texts: { ...texts, 'strategy-1-0': ' Cheat' } }).problem!;
+  expect(strategyNames!.flat()).toEqual(['', '', 'Cheat', '']);
 });

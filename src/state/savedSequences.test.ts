@@ -47,7 +47,10 @@ test('through any sequence of actions, restarts and faults, the list is what a s
         if (action === 'edit' && row) changeTo(replacing({ title, a }), await saved.update(row.id, title, problem));
         if (action === 'duplicate' && row) {
           const original = saved.state().entries.find(({ key }) => key === row.id)!.problem!;
-          changeTo([{ ...row, id }, ...rows], await saved.duplicate(id, original));
+          const isWritten = await saved.duplicate(original);
+          const copy = saved.state().entries[0].problem!;
+          expect(copy.title).toMatch(/^title\d+ \(copy( \d+)?\)$/);
+          changeTo([{ ...row, id: copy.id, title: copy.title }, ...rows], isWritten);
         }
         if (action === 'move' && row !== other) {
           const moved = rows.filter((each) => each !== row).flatMap((each) => (each === other ? [row, each] : [each]));

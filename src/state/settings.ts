@@ -1,6 +1,9 @@
 import { deviceStore } from '../storage/deviceStore';
-import { closestLocale } from '../text/locale';
+import { SETTINGS_KEY } from '../storage/settingsFile';
+import { storageHost } from '../storage/storageHost';
 import { createSettingsStore } from './createSettingsStore';
 import { deviceLanguage } from './deviceLanguage';
 
-export const useSettings = createSettingsStore(deviceStore, closestLocale(deviceLanguage()));
+export const useSettings = createSettingsStore(deviceStore, deviceLanguage());
+
+storageHost.onChangeElsewhere(SETTINGS_KEY, useSettings.getState().load);

@@ -37,3 +37,5 @@ export function moving(key: string, side: 'before' | 'after', neighbourKey: stri
 }
 
 export const clearing: Change = () => [];
+
+export const unchanged: Change = (entries) => entries;

@@ -1,6 +1,5 @@
 import { isRecord, isSolvable, type Problem } from '../solver';
-
-export const MAX_TITLE_LENGTH = 60;
+import { titleFault } from '../text/titles';
 
 export interface SavedProblem extends Problem {
   id: string;
@@ -15,18 +14,6 @@ export interface SavedEntry {
   key: string;
   stored: unknown;
   problem?: SavedProblem;
-}
-
-/** Counts a letter with its accents, or an emoji with its parts, as one character. */
-export function isLongerThan(text: string, limit: number): boolean {
-  const whole =
-    /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\u0300-\u036f\ufe0f\u20e3\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^]){0,16}/gu;
-  return text.length > limit && text.match(whole)!.length > limit;
-}
-
-export function titleFault(title: string): 'blank' | 'long' | undefined {
-  if (/^[\s\u200b-\u200f\u2060]*$/.test(title)) return 'blank';
-  return isLongerThan(title.trim(), MAX_TITLE_LENGTH) ? 'long' : undefined;
 }
 
 function isDate(value: unknown): boolean {
@@ -65,6 +52,14 @@ export function entriesFrom(items: unknown[]): SavedEntry[] {
     .sort((one, other) => one.problem!.order - other.problem!.order);
   let next = 0;
   return entries.map((entry) => (entry.problem ? ordered[next++] : entry));
+}
+
+export function findRecord(entries: SavedEntry[], key: string | undefined): SavedProblem | undefined {
+  return entries.find((entry) => entry.key === key)?.problem;
+}
+
+export function titlesOf(entries: SavedEntry[]): Set<string> {
+  return new Set(entries.flatMap(({ problem }) => (problem ? [problem.title] : [])));
 }
 
 /** Just the problem, without the record around it. */

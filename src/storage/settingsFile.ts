@@ -1,11 +1,15 @@
-import { DEFAULT_DECIMALS, type Display, isDecimalsSetting, type Locale, LOCALES } from '../text/locale';
+import { type DecimalMark, DEFAULT_DECIMALS, isDecimalsSetting, knownMark, type Locale, LOCALES } from '../text/locale';
 import { type KeyValueStore, parseJson } from './keyValueStore';
 
-const SETTINGS_KEY = 'settings';
+export const SETTINGS_KEY = 'settings';
 const SCHEMA_VERSION = 1;
 
-export interface Settings extends Display {
+export interface Settings {
+  decimals: number;
+  locale: Locale;
   showChart: boolean;
+  /** Absent unless the student has overridden the usual one. */
+  decimalMark?: DecimalMark;
 }
 
 export interface SettingsFile {
@@ -28,11 +32,13 @@ export async function readSettingsFile(store: KeyValueStore): Promise<SettingsFi
 }
 
 /** Each setting that is missing or out of range takes its default. */
-export function settingsFrom({ decimals, locale, showChart }: SettingsFile['fields'], deviceLocale: Locale): Settings {
+export function settingsFrom(fields: SettingsFile['fields'], deviceLocale: Locale): Settings {
+  const { decimals, locale, showChart, decimalMark } = fields;
   return {
     decimals: isDecimalsSetting(decimals) ? decimals : DEFAULT_DECIMALS,
     locale: LOCALES.find((known) => known === locale) ?? deviceLocale,
     showChart: showChart !== false,
+    decimalMark: knownMark(decimalMark),
   };
 }
 

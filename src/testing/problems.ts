@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
 import { findModel, type ModelDef, paramsOf, type Problem, solve } from '../solver';
+import { DECIMAL_MARKS, LOCALES } from '../text/locale';
+
+const notation = { locale: fc.constantFrom(...LOCALES), mark: fc.constantFrom(...DECIMAL_MARKS) };
+export const notations = fc.record(notation);
+export const displays = fc.record({ ...notation, decimals: fc.integer({ min: 0, max: 6 }) });
 
 /** Numbers as textbooks print them. Small whole ones make ties and corners common. */
 export const textbookNumber = fc.oneof(

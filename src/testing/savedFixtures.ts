@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { createSavedStore } from '../state/createSavedStore';
 import { useToasts } from '../state/toasts';
 import { createMemoryStore } from '../storage/memoryStore';
+import { serially } from '../storage/serially';
 
 export const MARKET = { modelId: 'competitive-market', inputs: { a: 100, b: 2, c: 10, d: 1 } };
 
@@ -21,12 +24,22 @@ export function storedTitles(storage) {
   return storedList(storage).map((item) => item?.title);
 }
 
+const locks = new WeakMap();
+
+/** One copy of the app, before its first read. Copies on the same storage share a lock, as browser tabs do. */
+export function savedStoreOn(store) {
+  if (!locks.has(store)) locks.set(store, serially());
+  const host = { exclusively: locks.get(store), onChangeElsewhere() {}, askToKeep() {} };
+  return createSavedStore({ store, host, newId: randomUUID, locale: () => 'en' });
+}
+
 /** The saved list as it is after starting the app on this storage. */
 export async function launch(storage) {
-  const store = createSavedStore(storage);
+  const store = savedStoreOn(storage);
   await store.getState().load();
   return {
     ...store.getState(),
+    store,
     state: store.getState,
     shown: () => store.getState().entries.map(({ problem }) => problem?.title),
   };

@@ -1,16 +1,16 @@
-import { DECIMAL_SEPARATOR, type Locale } from './locale';
+import type { DecimalMark, Notation } from './locale';
 import { placesFor, plainDigits, printPlain, roundTo, shiftPoint, typedFraction } from './printNumber';
 import { isShare, type NumberKind, readNumber } from './readNumber';
 
 /** The text that puts a stored value back into a field. It reads to the identical number. */
-export function fieldText(value: number, kind: NumberKind, locale: Locale): string {
+export function fieldText(value: number, kind: NumberKind, mark: DecimalMark): string {
   const fraction = typedFraction(value);
   if (fraction) {
     const { numerator, denominator } = fraction;
     return isShare(kind) && value > 1 ? `${numerator * 100}/${denominator}%` : `${numerator}/${denominator}`;
   }
   const digits = kind === 'rate' || (isShare(kind) && value > 1) ? percentDigits(value) : plainDigits(value);
-  return digits.replace('.', DECIMAL_SEPARATOR[locale]);
+  return digits.replace('.', mark);
 }
 
 /** Moves the point in the text: a detour through a double could change the last of 17 digits. */
@@ -20,23 +20,23 @@ function percentDigits(value: number): string {
   return part.length > 2 ? `${hundreds}.${part.slice(2)}%` : `${hundreds}%`;
 }
 
-function printEchoed(value: number, locale: Locale): string {
+function printEchoed(value: number, mark: DecimalMark): string {
   const shown = typedFraction(value) ? roundTo(value, Math.max(2, placesFor(value, 6))) : value;
-  return `${shown === value ? '=' : '≈'} ${printPlain(shown, locale)}`;
+  return `${shown === value ? '=' : '≈'} ${printPlain(shown, mark)}`;
 }
 
 /** How a field's text was read ("= 1000"), unless the text is the plain way to write its value. */
-export function echoReading(typed: string, value: number, kind: NumberKind, locale: Locale): string | undefined {
+export function echoReading(typed: string, value: number, kind: NumberKind, mark: DecimalMark): string | undefined {
   if (isShare(kind)) {
     const percent = typedFraction(value) ? value * 100 : shiftPoint(value, 2);
-    return `${printEchoed(value, locale)} ${printEchoed(percent, locale)} %`;
+    return `${printEchoed(value, mark)} ${printEchoed(percent, mark)} %`;
   }
-  return typed.trim().replace('-', '−') === printPlain(value, locale) ? undefined : printEchoed(value, locale);
+  return typed.trim().replace('-', '−') === printPlain(value, mark) ? undefined : printEchoed(value, mark);
 }
 
-/** Rewrites text whose meaning depends on the language, such as "1.000", so that it keeps its value. */
-export function carryOver(typed: string, kind: NumberKind, from: Locale, to: Locale): string {
-  if (from === to) return typed;
+/** Rewrites text whose meaning depends on the decimal mark, such as "1.000", so that it keeps its value. */
+export function carryOver(typed: string, kind: NumberKind, from: Notation, to: Notation): string {
+  if (from.mark === to.mark) return typed;
   const { value } = readNumber(typed, kind, from);
-  return value === undefined || value === readNumber(typed, kind, to).value ? typed : fieldText(value, kind, to);
+  return value === undefined || value === readNumber(typed, kind, to).value ? typed : fieldText(value, kind, to.mark);
 }

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
-import { printAside, printFixed } from './printNumber';
+import { printFixed } from './printNumber';
+import { printAside, printValue } from './printValue';
 
-const fixed = (value, decimals, locale: any = 'en') => printFixed(value, { locale, decimals });
+const fixed = (value, decimals, mark: any = '.') => printFixed(value, { locale: 'es', mark, decimals });
+const display = { locale: 'en', mark: '.', decimals: 2 } as const;
 
 // prettier-ignore
 test.each([
@@ -11,8 +13,8 @@ test.each([
   [123456789012.345, 2, '123456789012.35'], [2.5e23, 2, '2.5×10²³'],
 ])('%d with %d decimals shows as %s', (value, decimals, text) => expect(fixed(value, decimals)).toBe(text));
 
-test('the decimal separator follows the language', () => {
-  expect([fixed(30.5, 2, 'de'), fixed(30.5, 2, 'es')]).toEqual(['30,50', '30,50']);
+test('the decimal mark is the student’s, whatever the language', () => {
+  expect([fixed(30.5, 2, ','), fixed(30.5, 2, '.')]).toEqual(['30,50', '30.50']);
 });
 
 test('a decimal rounds half away from zero, as it would on paper', () => {
@@ -29,4 +31,13 @@ test('a decimal rounds half away from zero, as it would on paper', () => {
 test.each([
   [100 / 3, '100/3'], [100 - (2 * 80) / 3, '140/3'], [-2 / 7, '−2/7'], [0.125, undefined], [30, undefined],
   [33.3333333333, undefined], [Math.PI, undefined], [0.00123456, '≈ 0.00123'],
-])('beside %d stands %s', (value, aside) => expect(printAside(value, { locale: 'en', decimals: 2 })).toBe(aside));
+])('beside %d stands %s', (value, aside) => expect(printAside({ value }, display)).toBe(aside));
+
+test.each([
+  [0.025, '2.50\u00a0%', undefined],
+  [1 / 30, '3.33\u00a0%', '1/30'],
+  [0.0000123, '0.00\u00a0%', '≈ 0.00123\u00a0%'],
+])('the share %d shows as %s', (value, text, aside) => {
+  const share = { value, isShare: true };
+  expect([printValue(share, display), printAside(share, display)]).toEqual([text, aside]);
+});

@@ -1,5 +1,5 @@
-import { type Fraction, nearbyFraction, simpleFraction } from './fraction';
-import { DECIMAL_SEPARATOR, type Display, type Locale } from './locale';
+import { type Fraction, nearbyFraction } from './fraction';
+import type { DecimalMark, Display } from './locale';
 
 const TRUSTED_DIGITS = 15;
 const POWERS_OF_TEN = Array.from({ length: 23 }, (_, power) => Number(`1e${power}`));
@@ -38,8 +38,8 @@ export function placesFor(value: number, digits: number): number {
   return digits - 1 - magnitude(value);
 }
 
-function localise(digits: string, locale: Locale): string {
-  return digits.replace('-', '−').replace('.', DECIMAL_SEPARATOR[locale]);
+function localise(digits: string, mark: DecimalMark): string {
+  return digits.replace('-', '−').replace('.', mark);
 }
 
 /** Every digit of the shortest decimal that reads back as this value, with a point and no exponent. */
@@ -53,40 +53,31 @@ export function plainDigits(value: number): string {
   return value < 0 ? `-${unsigned}` : unsigned;
 }
 
-export function printScientific(value: number, locale: Locale): string {
+export function printScientific(value: number, mark: DecimalMark): string {
   const [mantissa, exponent] = value.toExponential().split('e');
   const raised = String(Number(exponent)).replace(/./g, (sign) => (sign === '-' ? '⁻' : SUPERSCRIPTS[Number(sign)]));
-  return `${localise(mantissa, locale)}×10${raised}`;
+  return `${localise(mantissa, mark)}×10${raised}`;
 }
 
 /** A value in full, with no trailing zeros. */
-export function printPlain(value: number, locale: Locale): string {
+export function printPlain(value: number, mark: DecimalMark): string {
   const size = Math.abs(value);
   const isUnwieldy = size >= 10 ** TRUSTED_DIGITS || (size > 0 && size < 1e-9);
-  return isUnwieldy ? printScientific(value, locale) : localise(plainDigits(value), locale);
+  return isUnwieldy ? printScientific(value, mark) : localise(plainDigits(value), mark);
 }
 
 /** A value with exactly the chosen number of decimals, as the results table shows it. */
-export function printFixed(value: number, { locale, decimals }: Display): string {
+export function printFixed(value: number, { mark, decimals }: Display): string {
   if (Math.abs(value) >= 10 ** TRUSTED_DIGITS) {
-    return printScientific(roundTo(value, placesFor(value, Math.max(decimals + 1, 4))), locale);
+    return printScientific(roundTo(value, placesFor(value, Math.max(decimals + 1, 4))), mark);
   }
   const places = Math.min(decimals, placesFor(value, TRUSTED_DIGITS));
   const [whole, part = ''] = plainDigits(roundTo(value, places)).split('.');
-  return localise(decimals === 0 ? whole : `${whole}.${part.padEnd(decimals, '0')}`, locale);
+  return localise(decimals === 0 ? whole : `${whole}.${part.padEnd(decimals, '0')}`, mark);
 }
 
 export function printFraction({ numerator, denominator }: Fraction): string {
   return `${numerator < 0 ? '−' : ''}${Math.abs(numerator)}/${denominator}`;
-}
-
-/** What stands beside a rounded value: its exact fraction, or its first digits where it rounds to zero. */
-export function printAside(value: number | string, { locale, decimals }: Display): string | undefined {
-  if (typeof value === 'string') return undefined;
-  const fraction = simpleFraction(value);
-  if (fraction) return printFraction(fraction);
-  if (value === 0 || roundTo(value, decimals) !== 0) return undefined;
-  return `≈ ${printPlain(roundTo(value, placesFor(value, 3)), locale)}`;
 }
 
 /** The fraction that a student typed, recognised by a decimal that does not end. */
@@ -97,12 +88,7 @@ export function typedFraction(value: number): Fraction | undefined {
 }
 
 /** A student's own number in full: 0.004, or 1/3. */
-export function printGiven(value: number, locale: Locale): string {
+export function printGiven(value: number, mark: DecimalMark): string {
   const fraction = typedFraction(value);
-  return fraction ? printFraction(fraction) : printPlain(value, locale);
-}
-
-/** A row of the results table, which holds either a number or words. */
-export function printValue(value: number | string, display: Display): string {
-  return typeof value === 'number' ? printFixed(value, display) : value;
+  return fraction ? printFraction(fraction) : printPlain(value, mark);
 }

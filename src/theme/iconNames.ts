@@ -23,6 +23,7 @@ export const ICON_NAMES = {
   edit: 'pencil-outline',
   rename: 'form-textbox',
   copy: 'content-copy',
+  paste: 'content-paste',
   delete: 'trash-can-outline',
   menu: 'dots-vertical',
   up: 'arrow-up',
@@ -32,6 +33,7 @@ export const ICON_NAMES = {
   less: 'minus',
   reset: 'restore',
   answer: 'check-circle-outline',
+  whatIf: 'tune-variant',
   figure: 'chart-line',
   warning: 'alert-outline',
 };

@@ -2,24 +2,26 @@ import { type ReactElement, useMemo } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { TextBox } from '../../components/TextBox';
+import { typedText } from '../../state/draft';
 import { dismissConfirmation } from '../../state/toasts';
-import { useDraft, useSession } from './formSession';
+import { useHand, useSession } from './formSession';
 
 interface DraftInputProps extends TextInputProps {
   fieldKey: string;
-  /** Makes it a field for words, which shows this until something is typed. */
-  defaultName?: string;
+  /** Makes it a field for a strategy's name, which shows the default one until something is typed. */
+  isName?: boolean;
 }
 
 /** An input that holds one text of the draft. */
-export function DraftInput({ fieldKey: key, defaultName, ...props }: DraftInputProps): ReactElement {
+export function DraftInput({ fieldKey: key, isName, placeholder, ...props }: DraftInputProps): ReactElement {
   const session = useSession();
-  const derived = useDraft(({ reading }) => reading.derived[key]);
-  const typed = useDraft(({ draft }) => draft.texts[key]);
-  const isInvalid = useDraft(({ reading }) => key in reading.errors);
+  const derived = useHand(({ reading }) => reading.derived[key]);
+  const typed = useHand(({ draft }) => typedText(draft, key));
+  const standIn = useHand(({ draft, reading }) => (draft.noCost[key] ? '0' : reading.defaultNames[key]));
+  const isInvalid = useHand(({ reading }) => key in reading.errors);
   const attach = useMemo(() => session.attachInput(key), [session, key]);
-  const { type, leave } = session.drafts.getState();
-  const isNumber = defaultName === undefined;
+  const { type, leave } = session.hand.getState();
+  const isNumber = !isName;
   return (
     <TextBox
       {...props}
@@ -31,7 +33,8 @@ export function DraftInput({ fieldKey: key, defaultName, ...props }: DraftInputP
         onSubmitEditing: () => session.focusAfter(key),
       })}
       ref={attach}
-      value={derived ?? typed ?? defaultName ?? ''}
+      value={derived ?? typed}
+      placeholder={standIn ?? placeholder}
       readOnly={derived !== undefined}
       isInvalid={isInvalid}
       onChangeText={(text) => type(key, text)}

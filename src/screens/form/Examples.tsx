@@ -7,17 +7,18 @@ import type { Example } from '../../solver';
 import { draftFromExample } from '../../state/draft';
 import { formText as text } from '../../text/strings/screens';
 import { useSession } from './formSession';
-import { replaceDraft } from './replaceDraft';
+import { offerUndo } from './undoOffer';
 
 /** Each tap fills in the next example. Examples with names, the classic games, can also be picked from a list. */
 export function Examples(): ReactElement {
   const locale = useLocale();
-  const { drafts } = useSession();
-  const { model } = drafts.getState();
+  const { hand } = useSession();
+  const { model, startOver } = hand.getState();
   const [tried, setTried] = useState(0);
   const [isListOpen, setListOpen] = useState(false);
   const fillIn = (example: Example): void => {
-    replaceDraft(drafts, draftFromExample(model, example, locale), example.title ?? text.exampleLoaded);
+    const dropped = startOver(draftFromExample(model, example, hand.getState().draft.notation));
+    offerUndo(hand, dropped, example.title ?? text.exampleLoaded);
     setTried(model.examples.indexOf(example) + 1);
     setListOpen(false);
   };

@@ -2,17 +2,16 @@ import { type ReactElement, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { KEEP_FOCUS } from '../../components/keepFocus';
 import { Words } from '../../components/primitives';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
 import { paramsOf } from '../../solver';
+import { typedText } from '../../state/draft';
 import { formText as text } from '../../text/strings/screens';
 import { corner, line, size, space, surface, tints } from '../../theme/tokens';
 import { type } from '../../theme/typography';
-import { useDraft, useSession } from './formSession';
-
-// In a browser, this keeps the focus and the keyboard on the field.
-const KEEP_FOCUS = { onMouseDown: (event: Event): void => event.preventDefault() };
+import { useHand, useSession } from './formSession';
 
 function toggleSign(typed: string): string {
   return /^\s*[-−–]/.test(typed) ? typed.replace(/^\s*./, '') : `-${typed.replace(/^\s*\+/, '')}`;
@@ -23,15 +22,15 @@ export function ExtraKeys(): ReactElement | null {
   const locale = useLocale();
   const session = useSession();
   const { key } = useStore(session.active);
-  const isShown = useDraft(({ reading }) => key !== undefined && reading.order.includes(key));
-  const isLast = useDraft(({ reading }) => reading.order[reading.order.length - 1] === key);
+  const isShown = useHand(({ reading }) => key !== undefined && reading.order.includes(key));
+  const isLast = useHand(({ reading }) => reading.order[reading.order.length - 1] === key);
   useEffect(() => {
     const hiding = Keyboard.addListener('keyboardDidHide', () => session.active.setState({ key: undefined }));
     return () => hiding.remove();
   }, [session]);
   if (key === undefined || !isShown) return null;
 
-  const { model, draft } = session.drafts.getState();
+  const { model, draft } = session.hand.getState();
   const param = paramsOf(model, draft.options).find((candidate) => candidate.key === key);
   const keys = [
     { id: 'minus', sign: '−', label: text.minusKey, edit: toggleSign, isAllowed: param?.min === undefined },
@@ -45,8 +44,8 @@ export function ExtraKeys(): ReactElement | null {
     },
   ].filter(({ isAllowed }) => isAllowed);
   const press = (edit: (typed: string) => string): void => {
-    const state = session.drafts.getState();
-    state.type(key, edit(state.draft.texts[key] ?? ''));
+    const state = session.hand.getState();
+    state.type(key, edit(typedText(state.draft, key)));
     session.focus(key);
   };
   const advance = (isLast ? text.done : text.next)[locale];
@@ -57,6 +56,7 @@ export function ExtraKeys(): ReactElement | null {
           key={id}
           testID={`key-${id}`}
           aria-label={label[locale]}
+          repeats
           onPress={() => press(edit)}
           style={styles.key}
         >
@@ -66,6 +66,7 @@ export function ExtraKeys(): ReactElement | null {
       <Touchable
         testID="key-next"
         aria-label={advance}
+        repeats={!isLast}
         onPress={() => session.focusAfter(key)}
         style={[styles.key, styles.next]}
       >

@@ -3,32 +3,33 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { SaveDialog } from '../../components/SaveDialog';
 import { useLocale } from '../../hooks/useLocale';
-import type { Problem } from '../../solver';
 import { blankDraft } from '../../state/draft';
-import { formText as text, savingText } from '../../text/strings/screens';
+import { savingText } from '../../text/strings/saving';
+import { formText as text } from '../../text/strings/screens';
 import { ExtraKeys } from './ExtraKeys';
-import { useDraft, useSession } from './formSession';
-import { replaceDraft } from './replaceDraft';
+import { useHand, useSession } from './formSession';
+import { offerUndo } from './undoOffer';
 
 interface FormActionsProps {
-  savedKey?: string;
-  onSolve: (problem: Problem) => void;
+  onSolve: () => void;
 }
 
-export function FormActions({ savedKey, onSolve }: FormActionsProps): ReactElement {
+export function FormActions({ onSolve }: FormActionsProps): ReactElement {
   const locale = useLocale();
   const session = useSession();
-  const { drafts } = session;
-  const { model } = drafts.getState();
-  const isInvalid = useDraft(({ reading }) => !reading.problem);
-  const [toSave, setToSave] = useState<Problem>();
-  const submitTo = (receive: (problem: Problem) => void) => (): void => {
+  const { hand } = session;
+  const isInvalid = useHand(({ reading }) => !reading.problem);
+  const [isSaving, setSaving] = useState(false);
+  const submitTo = (receive: () => void) => (): void => {
     session.finishTyping();
-    receive(drafts.getState().reading.problem!);
+    // The form shows the problem's own inputs, whatever What if was left at.
+    hand.getState().slide(undefined);
+    receive();
   };
   const clear = (): void => {
     session.finishTyping();
-    replaceDraft(drafts, blankDraft(model, locale), text.cleared);
+    const { model, draft, startOver } = hand.getState();
+    offerUndo(hand, startOver(blankDraft(model, draft.notation)), text.cleared);
   };
   return (
     <>
@@ -40,7 +41,7 @@ export function FormActions({ savedKey, onSolve }: FormActionsProps): ReactEleme
         icon="saved"
         label={savingText.save[locale]}
         disabled={isInvalid}
-        onPress={submitTo(setToSave)}
+        onPress={submitTo(() => setSaving(true))}
       />
       <Button
         testID="solve"
@@ -50,7 +51,7 @@ export function FormActions({ savedKey, onSolve }: FormActionsProps): ReactEleme
         disabled={isInvalid}
         onPress={submitTo(onSolve)}
       />
-      {toSave && <SaveDialog model={model} problem={toSave} savedKey={savedKey} onClose={() => setToSave(undefined)} />}
+      {isSaving && <SaveDialog hand={hand} onClose={() => setSaving(false)} />}
     </>
   );
 }

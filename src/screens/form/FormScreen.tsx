@@ -6,26 +6,27 @@ import { FormulaStrip } from '../../components/FormulaStrip';
 import { Page, pageStyles } from '../../components/Page';
 import { Box } from '../../components/primitives';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useSavedTitle } from '../../hooks/useSavedTitle';
+import { useHeaderContext } from '../../hooks/useHeaderContext';
 import type { StackProps } from '../../navigation/routes';
-import { findModel, write } from '../../solver';
-import { draftStoreFor } from '../../state/drafts';
-import { topicNames } from '../../text/strings/modelIndex';
+import { write } from '../../solver';
+import { desk } from '../../state/desk';
 import { space } from '../../theme/tokens';
 import { Examples } from './Examples';
 import { FormActions } from './FormActions';
 import { FormSession, SessionContext } from './formSession';
 import { ParamFields } from './ParamFields';
 import { PayoffEditor } from './PayoffEditor';
-import { withdrawOffer } from './replaceDraft';
+import { withdrawOffer } from './undoOffer';
+import { UnfinishedNote } from './UnfinishedNote';
 import { useRehearsal } from './useRehearsal';
 
 export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElement {
-  const { modelId, savedKey } = route.params;
   const display = useDisplay();
-  const model = findModel(modelId)!;
-  const session = useMemo(() => new FormSession(draftStoreFor(model, savedKey)), [model, savedKey]);
-  const options = useStore(session.drafts, ({ draft }) => draft.options);
+  const { modelId, isFromSaved } = route.params;
+  const session = useMemo(() => new FormSession(desk.hand({ modelId, isFromSaved })), [modelId, isFromSaved]);
+  const { hand } = session;
+  const { model } = hand.getState();
+  const options = useStore(hand, ({ draft }) => draft.options);
   const equations = model.equations(options).map((equation) => write(equation, display));
   useEffect(() => navigation.addListener('blur', withdrawOffer), [navigation]);
   useEffect(() => withdrawOffer, []);
@@ -34,15 +35,10 @@ export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElem
   return (
     <SessionContext value={session}>
       <Page
-        context={useSavedTitle(savedKey) ?? topicNames[model.topic][display.locale]}
+        context={useHeaderContext(hand)}
         title={model.title[display.locale]}
         onBack={navigation.goBack}
-        actions={
-          <FormActions
-            savedKey={savedKey}
-            onSolve={(problem) => navigation.navigate('Result', { problem, savedKey })}
-          />
-        }
+        actions={<FormActions onSolve={() => navigation.navigate('Result', route.params)} />}
       >
         <ScrollView
           ref={attachScroller}
@@ -52,6 +48,7 @@ export function FormScreen({ navigation, route }: StackProps<'Form'>): ReactElem
           onLayout={({ nativeEvent }) => session.resizedTo(nativeEvent.layout.height)}
         >
           <View ref={attachContent} collapsable={false} style={pageStyles.content}>
+            <UnfinishedNote />
             <FormulaStrip testID="equations" text={equations.join('\n')} />
             <Box style={styles.examples}>
               <Examples />

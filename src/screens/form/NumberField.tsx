@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FieldError } from '../../components/FieldError';
 import { Box, Words } from '../../components/primitives';
 import { useLocale } from '../../hooks/useLocale';
 import type { Phrase } from '../../text/phrase';
@@ -9,7 +8,9 @@ import { formText } from '../../text/strings/screens';
 import { face, ink, space } from '../../theme/tokens';
 import { type } from '../../theme/typography';
 import { DraftInput } from './DraftInput';
-import { useDraft } from './formSession';
+import { FieldFault } from './FieldFault';
+import { useHand } from './formSession';
+import { NoCost } from './NoCost';
 
 interface NumberFieldProps {
   fieldKey: string;
@@ -18,15 +19,15 @@ interface NumberFieldProps {
   unit?: Phrase;
   hint?: Phrase;
   optional?: boolean;
+  isCost?: boolean;
   placeholder?: string;
 }
 
 export const NumberField = memo(function NumberField(props: NumberFieldProps): ReactElement {
-  const { fieldKey: key, title, symbol, unit, hint, optional, placeholder } = props;
+  const { fieldKey: key, title, symbol, unit, hint, optional, isCost, placeholder } = props;
   const locale = useLocale();
-  const error = useDraft(({ reading }) => reading.errors[key]);
-  const echo = useDraft(({ reading }) => reading.echoes[key]);
-  const aside = [unit?.[locale], optional && formText.optional[locale]].filter(Boolean).join(', ');
+  const echo = useHand(({ reading }) => (key in reading.errors ? undefined : reading.echoes[key]));
+  const aside = [unit?.[locale], optional && !isCost && formText.optional[locale]].filter(Boolean).join(', ');
   return (
     <Box style={styles.field}>
       <Box style={styles.heading}>
@@ -36,16 +37,20 @@ export const NumberField = memo(function NumberField(props: NumberFieldProps): R
         </Words>
         <Words style={styles.aside}>{aside}</Words>
       </Box>
-      <DraftInput
-        fieldKey={key}
-        testID={`field-${key}`}
-        aria-label={[title[locale], symbol, aside].filter(Boolean).join(', ')}
-        placeholder={placeholder}
-      />
+      <Box style={styles.entry}>
+        <DraftInput
+          fieldKey={key}
+          testID={`field-${key}`}
+          aria-label={[title[locale], symbol, aside].filter(Boolean).join(', ')}
+          placeholder={placeholder}
+          style={styles.input}
+        />
+        {isCost && <NoCost fieldKey={key} fieldTitle={title[locale]} />}
+      </Box>
       {/* The line is always there, so that a message moves nothing from under a finger. */}
       <Box style={styles.notes}>
-        {error && <FieldError testID={`error-${key}`} message={error} />}
-        {!error && echo && (
+        <FieldFault fieldKey={key} />
+        {echo && (
           <Words testID={`echo-${key}`} style={styles.echo}>
             {echo}
           </Words>
@@ -62,6 +67,8 @@ const styles = StyleSheet.create({
   label: { ...type.label, flex: 1 },
   symbol: { fontFamily: face.heavy, fontSize: 14, color: ink.main },
   aside: { ...type.caption, maxWidth: '40%', textAlign: 'right' },
+  entry: { flexDirection: 'row', gap: space.sm },
+  input: { flex: 1, minWidth: 0 },
   notes: { minHeight: 18 },
   echo: { ...type.label, color: ink.main },
 });

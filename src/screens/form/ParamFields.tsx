@@ -8,14 +8,15 @@ import { FormulaStrip } from '../../components/FormulaStrip';
 import { Box } from '../../components/primitives';
 import { useDisplay } from '../../hooks/useDisplay';
 import { isParam, write } from '../../solver';
+import { withOption } from '../../state/draftEdits';
 import { isRevealed } from '../../state/readDraft';
 import { space } from '../../theme/tokens';
-import { useDraft } from './formSession';
+import { useHand, useSession } from './formSession';
 import { NumberField } from './NumberField';
 
 function Preview(): ReactElement | null {
   const display = useDisplay();
-  const text = useDraft(({ model, reading, draft }) =>
+  const text = useHand(({ model, reading, draft }) =>
     model
       .preview?.(reading.inputs, draft.options)
       .map((line) => write(line, { ...display }))
@@ -27,18 +28,22 @@ function Preview(): ReactElement | null {
 /** The options and inputs of any model, drawn from its definition. */
 export function ParamFields(): ReactElement {
   const display = useDisplay();
-  const model = useDraft((state) => state.model);
-  const options = useDraft(({ draft }) => draft.options);
-  const change = useDraft((state) => state.change);
+  const model = useHand((state) => state.model);
+  const options = useHand(({ draft }) => draft.options);
+  const { hand } = useSession();
+  const choose = (name: string, value: string): void => {
+    const { draft, change } = hand.getState();
+    change(withOption(draft, model, name, value));
+  };
   const items = model.form(options);
-  const shown = useDraft(useShallow(({ draft }) => items.map((item) => !isParam(item) || isRevealed(item, draft))));
+  const shown = useHand(useShallow(({ draft }) => items.map((item) => !isParam(item) || isRevealed(item, draft))));
   return (
     <Card style={styles.card}>
       {items.map((item, index) => {
         if (!shown[index]) return null;
         if (isParam(item)) {
-          const { key, title, symbol, unit, hint, optional } = item;
-          return <NumberField key={key} fieldKey={key} {...{ title, symbol, unit, hint, optional }} />;
+          const { key, title, symbol, unit, hint, optional, isCost } = item;
+          return <NumberField key={key} fieldKey={key} {...{ title, symbol, unit, hint, optional, isCost }} />;
         }
         return (
           <Box key={item.name} style={styles.option}>
@@ -46,7 +51,7 @@ export function ParamFields(): ReactElement {
               title={item.title[display.locale]}
               chips={Object.entries(item.choices).map(([value, label]) => ({ value, label: write(label, display) }))}
               selected={options[item.name]}
-              onSelect={(value) => change({ options: { ...options, [item.name]: value } })}
+              onSelect={(value) => choose(item.name, value)}
               testIDPrefix={`option-${item.name}`}
             />
           </Box>

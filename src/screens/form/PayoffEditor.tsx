@@ -3,20 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
-import { FieldError } from '../../components/FieldError';
 import { PayoffLayout } from '../../components/PayoffLayout';
 import { Box, Words } from '../../components/primitives';
 import { Toggle } from '../../components/Toggle';
 import { useLocale } from '../../hooks/useLocale';
 import { MAX_STRATEGIES, MIN_STRATEGIES, PLAYERS } from '../../solver';
-import { defaultName, indices, nameKey, payoffKey, SUM_KEY } from '../../state/draft';
+import { indices, nameKey, payoffKey, SUM_KEY } from '../../state/draft';
+import { withoutConstantSum } from '../../state/draftEdits';
 import { translate } from '../../text/phrase';
 import { formText as text } from '../../text/strings/screens';
 import { corner, face, line, PLAYER_TINTS, size, space, surface } from '../../theme/tokens';
 import { type } from '../../theme/typography';
 import { DraftInput } from './DraftInput';
-import { useDraft, useSession } from './formSession';
+import { FieldFault } from './FieldFault';
+import { useHand, useSession } from './formSession';
 import { NumberField } from './NumberField';
+import { offerUndo } from './undoOffer';
 
 const SIZES = indices(MAX_STRATEGIES + 1)
   .slice(MIN_STRATEGIES)
@@ -29,16 +31,15 @@ interface Spot {
 
 /** The first error among some fields, and how each payoff that is not plain was read. */
 function SpotNotes({ spots }: { spots: Spot[] }): ReactElement {
-  const faulty = useDraft(({ reading }) => spots.find(({ key }) => key in reading.errors));
-  const error = useDraft(({ reading }) => faulty && reading.errors[faulty.key]);
-  const echoes = useDraft(({ reading, draft }) =>
+  const faulty = useHand(({ reading }) => spots.find(({ key }) => key in reading.errors));
+  const echoes = useHand(({ reading, draft }) =>
     spots
       .flatMap(({ key }) => (reading.echoes[key] ? [`${draft.texts[key].trim()} ${reading.echoes[key]}`] : []))
       .join('  ·  '),
   );
   return (
     <>
-      {faulty && <FieldError testID={`error-${faulty.key}`} message={`${faulty.label}: ${error}`} />}
+      {faulty && <FieldFault fieldKey={faulty.key} label={faulty.label} />}
       {echoes !== '' && <Words style={type.caption}>{echoes}</Words>}
     </>
   );
@@ -46,10 +47,17 @@ function SpotNotes({ spots }: { spots: Spot[] }): ReactElement {
 
 export function PayoffEditor(): ReactElement {
   const locale = useLocale();
-  const rows = useDraft(({ draft }) => draft.rows);
-  const columns = useDraft(({ draft }) => draft.columns);
-  const isConstantSum = useDraft(({ draft }) => draft.isConstantSum);
-  const { change, draft } = useSession().drafts.getState();
+  const rows = useHand(({ draft }) => draft.rows);
+  const columns = useHand(({ draft }) => draft.columns);
+  const isConstantSum = useHand(({ draft }) => draft.isConstantSum);
+  const { hand } = useSession();
+  const { change } = hand.getState();
+  const endConstantSum = (): void => {
+    const { model, draft, link } = hand.getState();
+    const { next, replacesTyped } = withoutConstantSum(draft, model);
+    change(next);
+    if (replacesTyped) offerUndo(hand, { draft: { ...draft, isConstantSum: false }, link }, text.secondPayoffsReplaced);
+  };
 
   const nameSpot = (player: number, strategy: number): Spot => ({
     key: nameKey(player, strategy),
@@ -69,10 +77,16 @@ export function PayoffEditor(): ReactElement {
 
   const renderName = (player: number, strategy: number): ReactElement => {
     const { key, label } = nameSpot(player, strategy);
-    const name = defaultName({ ...draft, locale }, player, strategy);
-    const style = [styles.name, { color: PLAYER_TINTS[player].text }];
+    const color = PLAYER_TINTS[player].text;
     return (
-      <DraftInput fieldKey={key} testID={key} aria-label={label} defaultName={name} placeholder={name} style={style} />
+      <DraftInput
+        fieldKey={key}
+        testID={key}
+        aria-label={label}
+        isName
+        placeholderTextColor={color}
+        style={[styles.name, { color }]}
+      />
     );
   };
   const renderCell = (row: number, column: number): ReactElement => (
@@ -118,7 +132,7 @@ export function PayoffEditor(): ReactElement {
           testID="constant-sum"
           label={text.constantSum[locale]}
           isOn={isConstantSum}
-          onChange={(isOn) => change({ isConstantSum: isOn })}
+          onChange={(isOn) => (isOn ? change({ isConstantSum: true }) : endConstantSum())}
         />
         {isConstantSum && <NumberField fieldKey={SUM_KEY} title={text.sum} placeholder="0" />}
       </Card>

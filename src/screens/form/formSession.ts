@@ -2,14 +2,14 @@ import { createContext, type RefCallback, use } from 'react';
 import { Keyboard, type ScrollView, type TextInput, type View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-import type { DraftState, DraftStore } from '../../state/drafts';
+import type { Hand, ProblemInHand } from '../../state/problemInHand';
 import { space } from '../../theme/tokens';
 
 // Room for the field's label above it, and for its message beneath.
 const ROOM_ABOVE = space.xl;
 const ROOM_BELOW = space.xxl;
 
-/** One open form: its draft, which field is in use, and keeping that field clear of the keyboard. */
+/** One open form: its problem, which field is in use, and keeping that field clear of the keyboard. */
 export class FormSession {
   /** The number field that the extra keys type into. It stays set after a blur, so that the layout holds still. */
   readonly active = createStore<{ key?: string }>(() => ({}));
@@ -18,7 +18,7 @@ export class FormSession {
   private content: View | null = null;
   private view = { top: 0, height: 0 };
 
-  constructor(readonly drafts: DraftStore) {}
+  constructor(readonly hand: Hand) {}
 
   readonly attachScroller: RefCallback<ScrollView> = (scroller) => void (this.scroller = scroller);
   readonly attachContent: RefCallback<View> = (content) => void (this.content = content);
@@ -39,9 +39,13 @@ export class FormSession {
 
   revealFocused(): void {
     const input = [...this.inputs.values()].find((candidate) => candidate.isFocused());
-    if (!this.content) return;
-    input?.measureLayout(this.content, (_left, top, _width, height) => {
-      const lowest = top + height + ROOM_BELOW - this.view.height;
+    if (input) this.reveal(input, ROOM_BELOW);
+  }
+
+  reveal(part: TextInput | View, roomBelow = 0): void {
+    if (!this.content || this.view.height === 0) return;
+    part.measureLayout(this.content, (_left, top, _width, height) => {
+      const lowest = top + height + roomBelow - this.view.height;
       const y = Math.min(Math.max(this.view.top, lowest), top - ROOM_ABOVE);
       if (y !== this.view.top) this.scroller?.scrollTo({ y: Math.max(0, y), animated: false });
     });
@@ -52,7 +56,7 @@ export class FormSession {
   }
 
   focusAfter(key: string): void {
-    const { order } = this.drafts.getState().reading;
+    const { order } = this.hand.getState().reading;
     const next = order[order.indexOf(key) + 1];
     if (next) this.focus(next);
     else this.finishTyping();
@@ -71,6 +75,6 @@ export function useSession(): FormSession {
 }
 
 /** Each part of the form follows only its own slice, so a keystroke renders one field. */
-export function useDraft<Slice>(select: (state: DraftState) => Slice): Slice {
-  return useStore(useSession().drafts, select);
+export function useHand<Slice>(select: (state: ProblemInHand) => Slice): Slice {
+  return useStore(useSession().hand, select);
 }

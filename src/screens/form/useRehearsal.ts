@@ -11,7 +11,8 @@ const ANY_WIDTH = 340;
 export function useRehearsal(model: ModelDef): void {
   useEffect(() => {
     const timer = setTimeout(() => {
-      const display = useSettings.getState();
+      const { locale, decimals, markInUse } = useSettings.getState();
+      const display = { locale, decimals, mark: markInUse() };
       const { chart } = solve({ ...model.examples[0], modelId: model.id }, display);
       if (chart) layoutChart(chart, ANY_WIDTH, display);
     }, DELAY_MS);

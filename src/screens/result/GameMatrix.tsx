@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { PayoffLayout } from '../../components/PayoffLayout';
 import { Box, Words } from '../../components/primitives';
-import { useLocale } from '../../hooks/useLocale';
+import { useDisplay } from '../../hooks/useDisplay';
 import type { GameResult } from '../../solver';
 import { translate } from '../../text/phrase';
 import { printGiven } from '../../text/printNumber';
@@ -21,7 +21,7 @@ export function GameMatrix({
   game: { names, bestResponses, eliminationRounds },
   payoffs,
 }: GameMatrixProps): ReactElement {
-  const locale = useLocale();
+  const { locale, mark } = useDisplay();
 
   const renderName = (player: number, strategy: number): ReactElement => {
     const round = eliminationRounds[player][strategy];
@@ -39,7 +39,7 @@ export function GameMatrix({
     const best = bestResponses[row][column];
     const isEquilibrium = best.every(Boolean);
     const isOut = eliminationRounds[0][row] + eliminationRounds[1][column] > 0;
-    const shown = payoffs[row][column].map((payoff) => printGiven(payoff, locale));
+    const shown = payoffs[row][column].map((payoff) => printGiven(payoff, mark));
     const spoken = shown.map((payoff, player) => (best[player] ? `${payoff} (${text.bestResponse[locale]})` : payoff));
     return (
       <Box

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -8,11 +8,13 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Inputs, ModelDef, Problem, Result } from '../../solver';
 import { useSettings } from '../../state/settings';
 import type { Display } from '../../text/locale';
-import { printValue } from '../../text/printNumber';
+import { printValue } from '../../text/printValue';
 import { space } from '../../theme/tokens';
+import { ChangedBadge } from './ChangedBadge';
 import { ChartWell } from './ChartWell';
 import { Details } from './Details';
 import { GameMatrix } from './GameMatrix';
+import { movableInputs } from './movableInputs';
 import { StatusNote } from './StatusNote';
 import { Tiles, type TileText } from './Tiles';
 import { useWhatIf, type Variation } from './useWhatIf';
@@ -30,7 +32,7 @@ interface ResultBodyProps {
 function tilesOf(settled: Result, result: Result, display: Display): TileText[] {
   return settled.headline.map(({ key, label }) => ({
     label,
-    value: printValue(result.values.find((value) => value.key === key)?.value ?? '–', display),
+    value: printValue(result.values.find((value) => value.key === key) ?? { value: '–' }, display),
   }));
 }
 
@@ -40,6 +42,9 @@ export function ResultBody(props: ResultBodyProps): ReactElement {
   const whatIf = useWhatIf(props.settled, onSettle, display);
   const { result, problem } = whatIf.live;
   const settled = whatIf.settled.result;
+  const movable = useMemo(() => movableInputs(model, original), [model, original]);
+  const changed = movable.filter(({ key }) => problem.inputs[key] !== original.inputs[key]);
+  const badge = changed.length > 0 && <ChangedBadge changed={changed} inputs={problem.inputs} display={display} />;
   const hasPainted = useDeferredValue(true, false);
   const showChart = useSettings((settings) => settings.showChart);
   const chart = showChart ? settled.chart : undefined;
@@ -49,22 +54,25 @@ export function ResultBody(props: ResultBodyProps): ReactElement {
     [settled.message, ...fitted.map(({ label, value }) => `${label}: ${value}.`)].filter(Boolean).join(' '),
   );
   return (
-    // iOS would give a drag that strays up or down to the scroll view.
+    // A phone would give a drag that strays up or down to the scroll view.
     <ScrollView
-      scrollEnabled={!(whatIf.isDragging && Platform.OS === 'ios')}
+      scrollEnabled={!(whatIf.isDragging && Platform.OS !== 'web')}
       contentContainerStyle={pageStyles.content}
     >
       {settled.message && (
-        <Box style={isNoteStale && styles.stale}>
-          <StatusNote testID="message" status={settled.status} message={settled.message} />
+        <Box>
+          <Box style={isNoteStale && styles.stale}>
+            <StatusNote testID="message" status={settled.status} message={settled.message} />
+          </Box>
+          {fitted.length === 0 && badge}
         </Box>
       )}
-      {fitted.length > 0 && <Tiles tiles={tilesOf(settled, result, display)} fitted={fitted} />}
+      {fitted.length > 0 && <Tiles tiles={tilesOf(settled, result, display)} fitted={fitted} badge={badge} />}
       {result.game && <GameMatrix game={result.game} payoffs={problem.payoffs!} />}
       {(chart || model.hasWhatIf) && (
         <Card style={styles.figure}>
           {chart && <ChartWell chart={result.chart ?? chart} settled={chart} display={display} />}
-          {model.hasWhatIf && hasPainted && <WhatIfPanel model={model} original={original} whatIf={whatIf} />}
+          {model.hasWhatIf && hasPainted && <WhatIfPanel {...{ model, original, movable, changed, whatIf }} />}
         </Card>
       )}
       {isNoteStale && result.message && <StatusNote status={result.status} message={result.message} />}

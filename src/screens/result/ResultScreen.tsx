@@ -1,41 +1,31 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { Page } from '../../components/Page';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useSavedTitle } from '../../hooks/useSavedTitle';
+import { useHeaderContext } from '../../hooks/useHeaderContext';
 import type { StackProps } from '../../navigation/routes';
-import { findModel } from '../../solver';
-import { startEditing } from '../../state/drafts';
-import { topicNames } from '../../text/strings/modelIndex';
+import { desk } from '../../state/desk';
 import { ResultActions } from './ResultActions';
 import { ResultBody } from './ResultBody';
 import { vary } from './useWhatIf';
 
-function ResultPage({ navigation, route }: StackProps<'Result'>): ReactElement {
-  const { problem, savedKey } = route.params;
+export function ResultScreen({ navigation, route }: StackProps<'Result'>): ReactElement {
   const display = useDisplay();
-  const model = findModel(problem.modelId)!;
-  const [inputs, setInputs] = useState(problem.inputs);
-  const settled = useMemo(() => vary(problem, inputs, display), [problem, inputs, display]);
-
-  const edit = (): void => {
-    const cameFromForm = navigation.getState().routes.some(({ name }) => name === 'Form');
-    if (!cameFromForm) startEditing(model, savedKey, problem);
-    navigation.popTo('Form', { modelId: model.id, savedKey });
-  };
+  const hand = desk.hand(route.params);
+  const problem = useStore(hand, (state) => state.problem!);
+  const slid = useStore(hand, (state) => state.slid);
+  const { model, slide } = hand.getState();
+  const settled = useMemo(() => vary(problem, slid, display), [problem, slid, display]);
+  const edit = (): void => navigation.popTo('Form', route.params);
   return (
     <Page
-      context={useSavedTitle(savedKey) ?? topicNames[model.topic][display.locale]}
+      context={useHeaderContext(hand)}
       title={model.title[display.locale]}
       onBack={navigation.goBack}
-      actions={<ResultActions model={model} shown={settled} display={display} savedKey={savedKey} onEdit={edit} />}
+      actions={<ResultActions hand={hand} shown={settled} display={display} onEdit={edit} />}
     >
-      <ResultBody model={model} original={problem} settled={settled} onSettle={setInputs} display={display} />
+      <ResultBody model={model} original={problem} settled={settled} onSettle={slide} display={display} />
     </Page>
   );
-}
-
-/** A quick second tap on another saved row changes this route's problem, and the slider's inputs must go with it. */
-export function ResultScreen(props: StackProps<'Result'>): ReactElement {
-  return <ResultPage key={props.route.params.savedKey} {...props} />;
 }

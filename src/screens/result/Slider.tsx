@@ -1,10 +1,12 @@
-import { type KeyboardEvent, type ReactElement, useRef } from 'react';
+import { type KeyboardEvent, type ReactElement, useCallback, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { clamp } from '../../chart/geometry';
 import { Box } from '../../components/primitives';
+import { raiseShield } from '../../components/TapShield';
 import { corner, line, size, surface, tints } from '../../theme/tokens';
 import { claimTouches } from './claimTouches';
+import { SliderTouch } from './sliderTouch';
 
 interface SliderProps {
   label: string;
@@ -30,6 +32,9 @@ const KEY_MOVES: Record<string, number> = {
 
 export function Slider({ label, stops, value, valueText, onChange, onDragChange }: SliderProps): ReactElement {
   const track = useRef({ left: 0, width: 0 });
+  const [touch] = useState(() => new SliderTouch());
+  const attach = useCallback((view: View | null) => claimTouches(view, touch), [touch]);
+  const isDragging = useRef(false);
   const last = stops.length - 1;
   const index = stops.indexOf(value);
   const share = `${last > 0 ? (100 * index) / last : 0}%` as const;
@@ -39,6 +44,10 @@ export function Slider({ label, stops, value, valueText, onChange, onDragChange 
   };
   const follow = ({ nativeEvent }: GestureResponderEvent): void =>
     moveTo((last * (nativeEvent.pageX - track.current.left - THUMB / 2)) / (track.current.width - THUMB));
+  const setDragging = (isNow: boolean): void => {
+    if (isDragging.current !== isNow) onDragChange(isNow);
+    isDragging.current = isNow;
+  };
   const onKeyDown = (event: KeyboardEvent): void => {
     if (!(event.key in KEY_MOVES)) return;
     event.preventDefault();
@@ -46,7 +55,7 @@ export function Slider({ label, stops, value, valueText, onChange, onDragChange 
   };
   return (
     <View
-      ref={claimTouches}
+      ref={attach}
       testID="what-if"
       accessible
       // iOS gives the adjustable trait for this name alone, and not for role="slider".
@@ -62,17 +71,23 @@ export function Slider({ label, stops, value, valueText, onChange, onDragChange 
       {...{ onKeyDown }}
       onLayout={({ nativeEvent }) => (track.current.width = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => {
-        track.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        onDragChange(true);
-        follow(event);
-        // On Android, true keeps the scroll view from taking the touch.
-        return true;
+      onResponderTerminationRequest={() => !isDragging.current}
+      onResponderGrant={({ nativeEvent }) => {
+        track.current.left = nativeEvent.pageX - nativeEvent.locationX;
+        touch.begin(nativeEvent);
       }}
-      onResponderMove={follow}
-      onResponderRelease={() => onDragChange(false)}
-      onResponderTerminate={() => onDragChange(false)}
+      onResponderMove={(event) => {
+        if (!touch.isDragAt(event.nativeEvent)) return;
+        setDragging(true);
+        follow(event);
+      }}
+      onResponderRelease={(event) => {
+        setDragging(false);
+        if (touch.intent !== 'tap') return;
+        raiseShield(event.nativeEvent);
+        follow(event);
+      }}
+      onResponderTerminate={() => setDragging(false)}
       style={styles.slider}
     >
       <Box style={styles.track}>
@@ -90,7 +105,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.well,
     contain: 'strict',
     cursor: 'pointer',
-    touchAction: 'none',
+    touchAction: 'pan-y',
     userSelect: 'none',
   } as ViewStyle,
   track: {

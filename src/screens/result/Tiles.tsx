@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { LABEL_SIZE, textWidth } from '../../chart/textWidth';
@@ -18,19 +18,23 @@ interface TilesProps {
   tiles: TileText[];
   /** The values that decide the size and the arrangement, which hold still during a drag. */
   fitted: TileText[];
+  /** Present while What if has changed an input, which turns the tiles amber. */
+  badge: ReactNode;
 }
 
 interface TileProps extends TileText {
-  isFirst: boolean;
+  look: keyof typeof TINTS;
   fontSize: number;
 }
 
-const Tile = memo(function Tile({ label, value, isFirst, fontSize }: TileProps): ReactElement {
-  const tint = isFirst ? tints.action : tints.info;
+const TINTS = { answer: tints.action, figure: tints.info, whatIf: tints.caution };
+
+const Tile = memo(function Tile({ label, value, look, fontSize }: TileProps): ReactElement {
+  const tint = TINTS[look];
   return (
     <Box accessible style={[styles.tile, { borderColor: tint.outline }]}>
       <Wash colours={tint.wash} towards="bottom right" radius={corner.card - 1} />
-      <Icon meaning={isFirst ? 'answer' : 'figure'} size={20} colour={tint.text} />
+      <Icon meaning={look} size={20} colour={tint.text} />
       <Words style={styles.label}>{label}</Words>
       <Words style={[styles.value, { color: tint.text, fontSize, lineHeight: fontSize + space.sm }]}>{value}</Words>
     </Box>
@@ -38,7 +42,7 @@ const Tile = memo(function Tile({ label, value, isFirst, fontSize }: TileProps):
 });
 
 /** The headline answers. A long one steps down in size, and then gets a row of its own. */
-export function Tiles({ tiles, fitted }: TilesProps): ReactElement {
+export function Tiles({ tiles, fitted, badge }: TilesProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const width = useContentWidth();
   // Fixed-width digits are about as wide as a 4, and the heavy face is a little wider than the bold one.
@@ -51,9 +55,10 @@ export function Tiles({ tiles, fitted }: TilesProps): ReactElement {
     <Box testID="headline" style={[styles.tiles, !isStacked && styles.abreast]}>
       {tiles.map((tile, index) => (
         <Box key={index} style={!isStacked && styles.half}>
-          <Tile {...tile} isFirst={index === 0} fontSize={fontSize} />
+          <Tile {...tile} look={badge ? 'whatIf' : index === 0 ? 'answer' : 'figure'} fontSize={fontSize} />
         </Box>
       ))}
+      {badge}
     </Box>
   );
 }

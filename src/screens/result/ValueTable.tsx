@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Box, Words } from '../../components/primitives';
 import type { ResultValue } from '../../solver';
 import type { Display } from '../../text/locale';
-import { printAside, printValue } from '../../text/printNumber';
+import { printAside, printValue, type Reported } from '../../text/printValue';
 import { resultText } from '../../text/strings/screens';
 import { line, space } from '../../theme/tokens';
 import { type } from '../../theme/typography';
@@ -15,25 +15,24 @@ interface ValueTableProps {
   display: Display;
 }
 
-interface ValueRowProps {
+interface ValueRowProps extends Reported {
   valueKey: string;
   label: string;
-  value: number | string;
   display: Display;
   isFirst: boolean;
 }
 
 const LONG_WORDS = 16;
 
-const ValueRow = memo(function ValueRow({ valueKey, label, value, display, isFirst }: ValueRowProps): ReactElement {
-  const isLong = typeof value === 'string' && value.length > LONG_WORDS;
-  const aside = printAside(value, display);
+const ValueRow = memo(function ValueRow({ valueKey, label, display, isFirst, ...row }: ValueRowProps): ReactElement {
+  const isLong = typeof row.value === 'string' && row.value.length > LONG_WORDS;
+  const aside = printAside(row, display);
   return (
     <Box accessible style={[styles.row, !isFirst && styles.divided]}>
       <Words style={styles.label}>{label}</Words>
       {aside && <Words style={styles.aside}>{aside}</Words>}
       <Words testID={`value-${valueKey}`} style={isLong ? styles.words : styles.value}>
-        {printValue(value, display)}
+        {printValue(row, display)}
       </Words>
     </Box>
   );
@@ -42,8 +41,8 @@ const ValueRow = memo(function ValueRow({ valueKey, label, value, display, isFir
 export function ValueTable({ values, display }: ValueTableProps): ReactElement {
   return (
     <Card title={resultText.results[display.locale]} style={styles.card}>
-      {values.map(({ key, label, value }, index) => (
-        <ValueRow key={key} valueKey={key} label={label} value={value} display={display} isFirst={index === 0} />
+      {values.map(({ key, ...row }, index) => (
+        <ValueRow key={key} valueKey={key} {...row} display={display} isFirst={index === 0} />
       ))}
     </Card>
   );

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Box, Words } from '../../components/primitives';
-import { useLocale } from '../../hooks/useLocale';
-import { type ModelDef, paramsOf, type Problem, withDefaults } from '../../solver';
-import { fieldText } from '../../text/fieldText';
+import { useDisplay } from '../../hooks/useDisplay';
+import type { ModelDef, ParamDef, Problem } from '../../solver';
 import { translate } from '../../text/phrase';
 import { resultText as text } from '../../text/strings/screens';
 import { space, tints } from '../../theme/tokens';
 import { type } from '../../theme/typography';
+import { printInput } from './movableInputs';
 import { Slider } from './Slider';
 import { sliderStops } from './sliderStops';
 import type { WhatIf } from './useWhatIf';
@@ -18,29 +18,26 @@ import type { WhatIf } from './useWhatIf';
 interface WhatIfPanelProps {
   model: ModelDef;
   original: Problem;
+  movable: ParamDef[];
+  changed: ParamDef[];
   whatIf: WhatIf;
 }
 
-export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): ReactElement {
+export function WhatIfPanel({ model, original, movable, changed, whatIf }: WhatIfPanelProps): ReactElement {
   const { live, settled, setInput, setDragging, settle } = whatIf;
-  const locale = useLocale();
-  const params = useMemo(
-    () =>
-      paramsOf(model, withDefaults(model.options, original.options)).filter(
-        ({ key, fixed }) => !fixed && original.inputs[key] !== undefined,
-      ),
-    [model, original],
-  );
+  const { locale, mark } = useDisplay();
+  const [picked, setKey] = useState<string>();
   // The last required input is the policy or the new price, if there is one, which a student most wants to move.
-  const [key, setKey] = useState(params.filter(({ optional }) => !optional).pop()!.key);
-  const param = params.find((candidate) => candidate.key === key)!;
+  const param = movable.find(({ key }) => key === picked) ?? movable.filter(({ optional }) => !optional).pop()!;
+  const { key } = param;
   const stops = useMemo(
     () => sliderStops(model, settled.problem, param, original.inputs[key]),
     [model, settled, param, original, key],
   );
-  const shown = (value: number): string => fieldText(value, param.kind, locale).replace('-', '−');
+  const shown = (value: number): string => printInput(param, value, mark);
   const value = live.problem.inputs[key];
-  const isChanged = params.some((candidate) => live.problem.inputs[candidate.key] !== original.inputs[candidate.key]);
+  // A string, so that the chips do not render in every frame of a drag.
+  const changedKeys = changed.map((each) => each.key).join();
 
   const picker = useMemo(
     () => (
@@ -48,11 +45,11 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
         <Chips
           title={text.inputToMove[locale]}
           showsTitle={false}
-          chips={params.map((each) => ({
-            value: each.key,
-            label: each.symbol,
-            spoken: `${each.title[locale]}, ${each.symbol}`,
-          }))}
+          chips={movable.map(({ key: value, symbol, title }) => {
+            const isFlagged = changedKeys.split(',').includes(value);
+            const spoken = [title[locale], symbol, isFlagged && text.isChanged[locale]].filter(Boolean).join(', ');
+            return { value, label: symbol, spoken, isFlagged };
+          })}
           selected={key}
           onSelect={setKey}
           testIDPrefix="what-if-input"
@@ -62,12 +59,12 @@ export function WhatIfPanel({ model, original, whatIf }: WhatIfPanelProps): Reac
           look="quiet"
           icon="reset"
           label={text.reset[locale]}
-          disabled={!isChanged}
+          disabled={changedKeys === ''}
           onPress={() => settle(original.inputs)}
         />
       </>
     ),
-    [locale, params, key, isChanged, settle, original],
+    [locale, movable, key, changedKeys, settle, original],
   );
 
   return (

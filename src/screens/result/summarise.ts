@@ -1,21 +1,22 @@
 import { isParam, type ModelDef, withDefaults, write } from '../../solver';
 import { type Display, listSeparator } from '../../text/locale';
-import { printAside, printGiven, printValue } from '../../text/printNumber';
+import { printGiven } from '../../text/printNumber';
+import { printAside, printValue } from '../../text/printValue';
 import { resultText as text } from '../../text/strings/screens';
 import type { Variation } from './useWhatIf';
 
 function inputLines(model: ModelDef, { problem, result }: Variation, display: Display): string[] {
-  const { locale } = display;
+  const { locale, mark } = display;
   const options = withDefaults(model.options, problem.options);
   const fields = model.form(options).flatMap((item) => {
     if (!isParam(item)) return [`${item.title[locale]}: ${write(item.choices[options[item.name]], display)}`];
     const value = problem.inputs[item.key];
-    return value === undefined ? [] : [`${item.title[locale]}: ${item.symbol} = ${printGiven(value, locale)}`];
+    return value === undefined ? [] : [`${item.title[locale]}: ${item.symbol} = ${printGiven(value, mark)}`];
   });
   const [rowNames, columnNames] = result.game?.names ?? [];
   const cells = (problem.payoffs ?? []).flatMap((row, rowIndex) =>
     row.map((cell, column) => {
-      const payoffs = cell.map((payoff) => printGiven(payoff, locale)).join(listSeparator(locale));
+      const payoffs = cell.map((payoff) => printGiven(payoff, mark)).join(listSeparator(mark));
       return `${rowNames[rowIndex]} / ${columnNames[column]}: (${payoffs})`;
     }),
   );
@@ -26,9 +27,9 @@ function inputLines(model: ModelDef, { problem, result }: Variation, display: Di
 export function summarise(model: ModelDef, variation: Variation, display: Display): string {
   const { locale } = display;
   const { message, values, steps } = variation.result;
-  const rows = values.map(({ label, value }) => {
-    const aside = printAside(value, display);
-    return `${label}: ${printValue(value, display)}${aside ? ` (${aside})` : ''}`;
+  const rows = values.map((row) => {
+    const aside = printAside(row, display);
+    return `${row.label}: ${printValue(row, display)}${aside ? ` (${aside})` : ''}`;
   });
   const section = (heading: string, lines: string[]): string | undefined =>
     lines.length > 0 ? [heading, ...lines].join('\n') : undefined;

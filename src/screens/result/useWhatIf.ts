@@ -3,7 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { type Inputs, type Problem, type Result, solve } from '../../solver';
 import type { Display } from '../../text/locale';
 
-/** The problem with the slider's inputs. They live on this screen alone, so nothing saved or typed changes. */
+/** The problem with the slider's inputs. Nothing saved or typed changes until the student saves it. */
 export interface Variation {
   problem: Problem;
   result: Result;
@@ -20,8 +20,8 @@ export interface WhatIf {
   settle: (inputs: Inputs) => void;
 }
 
-export function vary(original: Problem, inputs: Inputs, display: Display): Variation {
-  const problem = { ...original, inputs };
+export function vary(original: Problem, inputs: Inputs | undefined, display: Display): Variation {
+  const problem = inputs ? { ...original, inputs } : original;
   return { problem, result: solve(problem, display) };
 }
 

@@ -10,7 +10,7 @@ import type { SavedEntry, SavedProblem } from '../../storage/savedRecords';
 import type { Display, Locale } from '../../text/locale';
 import { translate } from '../../text/phrase';
 import { printDate } from '../../text/printDate';
-import { printFixed } from '../../text/printNumber';
+import { printValue } from '../../text/printValue';
 import { savedText as text, statusText } from '../../text/strings/screens';
 import { corner, line, space, surface, tints } from '../../theme/tokens';
 import { type } from '../../theme/typography';
@@ -19,7 +19,7 @@ interface SavedRowProps {
   entry: SavedEntry;
   display: Display;
   onOpen: (entry: SavedEntry) => void;
-  onMenu: (entry: SavedEntry) => void;
+  onMenu: (key: string) => void;
 }
 
 /** Every row is as high as its three lines of text, which lets the list place rows without measuring them. */
@@ -40,7 +40,7 @@ function detailsOf(problem: SavedProblem, display: Display): string[][] {
   return [
     [findModel(problem.modelId)!.title[locale], `\u00a0· ${printDate(new Date(problem.createdAt), locale)}`],
     typeof answer?.value === 'number'
-      ? [answer.label, `: ${printFixed(answer.value, display)}`]
+      ? [answer.label, `: ${printValue(answer, display)}`]
       : [answer?.value ?? statusText[status][locale], ''],
   ];
 }
@@ -55,7 +55,7 @@ export const SavedRow = memo(function SavedRow({ entry, display, onOpen, onMenu 
     <Box testID="saved-row" style={[styles.row, !problem && styles.broken]}>
       <Touchable
         aria-label={[title, ...spoken].join(', ')}
-        onPress={() => (problem ? onOpen(entry) : onMenu(entry))}
+        onPress={() => (problem ? onOpen(entry) : onMenu(entry.key))}
         style={styles.main}
       >
         <IconDisc
@@ -87,7 +87,7 @@ export const SavedRow = memo(function SavedRow({ entry, display, onOpen, onMenu 
         testID="row-menu"
         icon="menu"
         label={translate(text.actionsFor, locale, { title })}
-        onPress={() => onMenu(entry)}
+        onPress={() => onMenu(entry.key)}
       />
     </Box>
   );

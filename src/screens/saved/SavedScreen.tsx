@@ -1,28 +1,27 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { deferred } from '../../components/deferred';
 import { EmptyState } from '../../components/EmptyState';
-import { Note } from '../../components/Note';
 import { Page, pageStyles } from '../../components/Page';
 import { Box } from '../../components/primitives';
 import { SearchField } from '../../components/SearchField';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { StackProps } from '../../navigation/routes';
 import { findModel } from '../../solver';
-import { resumeEditing } from '../../state/drafts';
+import { desk } from '../../state/desk';
 import { useSaved } from '../../state/saved';
-import { problemOf, type SavedEntry } from '../../storage/savedRecords';
+import type { SavedEntry } from '../../storage/savedRecords';
 import type { Locale } from '../../text/locale';
 import { translate } from '../../text/phrase';
 import { matcherFor } from '../../text/search';
 import { savedText as text } from '../../text/strings/screens';
 import { shellText } from '../../text/strings/shell';
-import { space, tints } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { moveEntry } from './entryActions';
 import { RowMenu } from './RowMenu';
 import { rowHeightAt, SavedRow, titleOf } from './SavedRow';
+import { StorageNote } from './StorageNote';
 import { SwipeActions } from './SwipeActions';
 
 const SEARCH_FROM = 8;
@@ -44,42 +43,38 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
   const display = useDisplay();
   const { locale } = display;
   const { fontScale, height } = useWindowDimensions();
-  const { entries, isLoaded, hasUnwritten, retry } = useSaved();
+  const { entries, access, isDamaged } = useSaved();
   const [query, setQuery] = useState('');
-  const [menuEntry, setMenuEntry] = useState<SavedEntry>();
+  if (entries.length === 0 && query !== '') setQuery('');
+  const [menuKey, setMenuKey] = useState<string>();
+  // Looked up afresh, since another browser tab may change the record while its menu is open.
+  const menuEntry = entries.find(({ key }) => key === menuKey);
   const shown = useMemo(() => matching(entries, query, locale), [entries, query, locale]);
 
   const open = useCallback(
-    ({ key, problem }: SavedEntry) => navigation.navigate('Result', { problem: problemOf(problem!), savedKey: key }),
+    ({ key, problem }: SavedEntry) => navigation.navigate('Result', desk.open(key, problem!)),
     [navigation],
   );
   const renderRow = useCallback(
-    (entry: SavedEntry) => <SavedRow entry={entry} display={display} onOpen={open} onMenu={setMenuEntry} />,
+    (entry: SavedEntry) => <SavedRow entry={entry} display={display} onOpen={open} onMenu={setMenuKey} />,
     [display, open],
   );
-  const edit = ({ key, problem }: SavedEntry): void => {
-    const model = findModel(problem!.modelId)!;
-    resumeEditing(model, key, problemOf(problem!));
-    navigation.navigate('Form', { modelId: model.id, savedKey: key });
-  };
+  const edit = ({ key, problem }: SavedEntry): void => navigation.navigate('Form', desk.open(key, problem!));
 
+  const isComplete = access === 'read' && !isDamaged;
   const count = entries.length === 1 ? text.one[locale] : translate(text.many, locale, { count: entries.length });
   return (
     <Page
-      context={count}
+      context={isComplete || entries.length > 0 ? count : shellText.appName[locale]}
       title={text.heading[locale]}
       subtitle={entries.length > 0 ? text.gestures[locale] : undefined}
     >
       <Box style={[pageStyles.column, styles.above]}>
-        {hasUnwritten && (
-          <Note heading={shellText.couldNotSave[locale]} message={text.unwritten[locale]} tint={tints.danger}>
-            <Button testID="retry" label={shellText.retry[locale]} onPress={retry} />
-          </Note>
-        )}
+        <StorageNote />
         {(entries.length >= SEARCH_FROM || query !== '') && (
           <SearchField testID="saved-search" label={text.search[locale]} query={query} onChange={setQuery} />
         )}
-        {isLoaded && entries.length === 0 && (
+        {isComplete && entries.length === 0 && (
           <EmptyState
             testID="saved-empty"
             icon="saved"
@@ -102,6 +97,7 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
       {shown.length > 0 && (
         <GestureList
           items={shown}
+          query={query}
           rowHeight={rowHeightAt(fontScale)}
           screenHeight={height}
           renderRow={renderRow}
@@ -110,7 +106,7 @@ export function SavedScreen({ navigation }: StackProps<'List'>): ReactElement {
           onMove={(from, to) => moveEntry(shown, from, to)}
         />
       )}
-      {menuEntry && <RowMenu entry={menuEntry} shown={shown} onEdit={edit} onClose={() => setMenuEntry(undefined)} />}
+      {menuEntry && <RowMenu entry={menuEntry} shown={shown} onEdit={edit} onClose={() => setMenuKey(undefined)} />}
     </Page>
   );
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { useSaved } from '../../state/saved';
 import type { SavedEntry } from '../../storage/savedRecords';
 import type { Phrase } from '../../text/phrase';
@@ -18,10 +16,7 @@ export function entryActions({ key, problem }: SavedEntry): EntryAction[] {
   const { duplicate, remove } = useSaved.getState();
   const deletion: EntryAction = { id: 'delete', icon: 'delete', label: text.delete, run: () => remove(key) };
   if (!problem) return [deletion];
-  return [
-    { id: 'duplicate', icon: 'copy', label: text.duplicate, run: () => duplicate(randomUUID(), problem) },
-    deletion,
-  ];
+  return [{ id: 'duplicate', icon: 'copy', label: text.duplicate, run: () => duplicate(problem) }, deletion];
 }
 
 /** Moves a row of the list in view to the place of another. */

@@ -24,6 +24,7 @@ export function DecimalsStepper(): ReactElement {
           testID="decimals-down"
           icon="less"
           tint={tints.action}
+          repeats
           label={text.fewerDecimals[locale]}
           disabled={decimals === 0}
           onPress={() => change({ decimals: decimals - 1 })}
@@ -35,6 +36,7 @@ export function DecimalsStepper(): ReactElement {
           testID="decimals-up"
           icon="more"
           tint={tints.action}
+          repeats
           label={text.moreDecimals[locale]}
           disabled={decimals === MAX_DECIMALS}
           onPress={() => change({ decimals: decimals + 1 })}

@@ -1,15 +1,12 @@
 import Constants from 'expo-constants';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
-import { Dialog } from '../../components/Dialog';
 import { Page, pageStyles } from '../../components/Page';
 import { Words } from '../../components/primitives';
 import { Toggle } from '../../components/Toggle';
-import { useSaved } from '../../state/saved';
 import { useSettings } from '../../state/settings';
 import { LANGUAGE_NAMES, LOCALES } from '../../text/locale';
 import { translate } from '../../text/phrase';
@@ -17,23 +14,21 @@ import { settingsText as text } from '../../text/strings/screens';
 import { shellText } from '../../text/strings/shell';
 import { tints } from '../../theme/tokens';
 import { type } from '../../theme/typography';
+import { DataCard } from './DataCard';
+import { DecimalMarkChips } from './DecimalMarkChips';
 import { DecimalsStepper } from './DecimalsStepper';
 
 const LANGUAGES = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function SettingsScreen(): ReactElement {
   const { locale, showChart, change } = useSettings();
-  const [isConfirming, setConfirming] = useState(false);
-  const deleteAll = (): void => {
-    setConfirming(false);
-    void useSaved.getState().removeAll();
-  };
   const { name, version = '' } = Constants.expoConfig!;
   return (
     <Page context={shellText.appName[locale]} title={shellText.settingsTab[locale]}>
       <ScrollView contentContainerStyle={pageStyles.content}>
         <Card title={text.display[locale]}>
           <DecimalsStepper />
+          <DecimalMarkChips />
           <Toggle
             testID="show-chart"
             label={text.showChart[locale]}
@@ -51,15 +46,7 @@ export function SettingsScreen(): ReactElement {
             testIDPrefix="locale"
           />
         </Card>
-        <Card title={text.data[locale]}>
-          <Button
-            testID="delete-all"
-            look="destructive"
-            icon="delete"
-            label={text.deleteAll[locale]}
-            onPress={() => setConfirming(true)}
-          />
-        </Card>
+        <DataCard />
         <Card title={text.privacy[locale]} tint={tints.action}>
           <Words style={type.body}>{text.privacyStatement[locale]}</Words>
         </Card>
@@ -71,20 +58,6 @@ export function SettingsScreen(): ReactElement {
           <Words style={type.supporting}>{text.aboutText[locale]}</Words>
         </Card>
       </ScrollView>
-      {isConfirming && (
-        <Dialog
-          title={text.deleteAll[locale]}
-          explanation={text.deleteAllWarning[locale]}
-          onClose={() => setConfirming(false)}
-        >
-          <Button
-            testID="delete-all-confirm"
-            look="destructive"
-            label={text.confirmDeleteAll[locale]}
-            onPress={deleteAll}
-          />
-        </Dialog>
-      )}
     </Page>
   );
 }

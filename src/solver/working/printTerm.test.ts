@@ -4,7 +4,7 @@ import { HALF, Term } from './term';
 
 const given = (symbol, value) => new Term(value, 'given', symbol);
 const computed = (symbol, value) => new Term(value, 'computed', symbol);
-const english = { locale: 'en', decimals: 2 } as const;
+const english = { locale: 'en', mark: '.', decimals: 2 } as const;
 
 test('a line has the formula, the numbers and the result', () => {
   const area = HALF.times(given('a', 100).minus(computed('P', 40))).times(computed('Q', 30));
@@ -13,7 +13,7 @@ test('a line has the formula, the numbers and the result', () => {
 
 test('a negative number is bracketed, and an input is shown in full whatever the setting', () => {
   const quantity = given('a', 100).minus(given('c', -5)).times(given('b', 0.004));
-  expect(printDerivation('Q', quantity, { locale: 'de', decimals: 0 })).toBe(
+  expect(printDerivation('Q', quantity, { locale: 'de', mark: ',', decimals: 0 })).toBe(
     'Q = (a − c) × b = (100 − (−5)) × 0,004 = 0,42',
   );
 });

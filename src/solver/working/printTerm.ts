@@ -1,4 +1,4 @@
-import { type Display, listSeparator, type Locale } from '../../text/locale';
+import { type DecimalMark, type Display, listSeparator, type Locale } from '../../text/locale';
 import type { Phrase } from '../../text/phrase';
 import { roundTo } from '../../text/printNumber';
 import { exactNumeral, type Numeral, numeralOf, roundedNumeral, shownPlaces } from './numeral';
@@ -35,7 +35,7 @@ function joinProduct(left: Piece, right: Piece): string {
     .join(isCoefficient ? '' : ' × ');
 }
 
-function join(operator: Operator, left: Piece, right: Piece, locale: Locale): Piece {
+function join(operator: Operator, left: Piece, right: Piece, mark: DecimalMark): Piece {
   switch (operator) {
     case '+': {
       // Two differences that are added, such as the sides of a trapezoid, keep their brackets.
@@ -62,16 +62,16 @@ function join(operator: Operator, left: Piece, right: Piece, locale: Locale): Pi
       return { text: `|${left.text}|`, binding: ATOM };
     default:
       return {
-        text: `${operator}(${left.text}${left === right ? '' : listSeparator(locale) + right.text})`,
+        text: `${operator}(${left.text}${left === right ? '' : listSeparator(mark) + right.text})`,
         binding: ATOM,
       };
   }
 }
 
-function print(term: Term, locale: Locale, leafText: (leaf: Term) => string): Piece {
+function print(term: Term, mark: DecimalMark, leafText: (leaf: Term) => string): Piece {
   if (!term.left) return leafPiece(leafText(term));
-  const left = print(term.left, locale, leafText);
-  return join(term.kind as Operator, left, term.right ? print(term.right, locale, leafText) : left, locale);
+  const left = print(term.left, mark, leafText);
+  return join(term.kind as Operator, left, term.right ? print(term.right, mark, leafText) : left, mark);
 }
 
 function recompute(term: Term, numerals: Map<Term, Numeral>): number {
@@ -97,9 +97,9 @@ function refine(term: Term, numerals: Map<Term, Numeral>, rounded: Term[], displ
 
 /** "CS = ½ × (a − P) × Q = ½ × (100 − 40) × 30 = 900", with ≈ wherever something was rounded. */
 export function printDerivation(symbol: string | Phrase, term: Term, display: Display): string {
-  const { locale } = display;
+  const { locale, mark } = display;
   const numerals = new Map<Term, Numeral>();
-  const formula = print(term, locale, (leaf) => {
+  const formula = print(term, mark, (leaf) => {
     if (!numerals.has(leaf)) numerals.set(leaf, numeralOf(leaf, display));
     return leaf.symbol ? symbolText(leaf.symbol, locale) : numerals.get(leaf)!.text;
   }).text;
@@ -118,7 +118,7 @@ export function printDerivation(symbol: string | Phrase, term: Term, display: Di
     last = text;
   };
   append(formula, true);
-  append(print(term, locale, (leaf) => numerals.get(leaf)!.text).text, isExact);
+  append(print(term, mark, (leaf) => numerals.get(leaf)!.text).text, isExact);
   if (term.kind === 'given') return line;
   const exact = exactNumeral(term.value, display);
   if (exact && isExact) append(exact.text, true);

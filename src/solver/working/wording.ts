@@ -32,7 +32,7 @@ export function joined(parts: Wording[], separator: Wording = ' '): Wording {
 }
 
 export function listed(parts: Wording[]): Wording {
-  return joined(parts, (pen) => listSeparator(pen.locale));
+  return joined(parts, (pen) => listSeparator(pen.mark));
 }
 
 export function tuple(...parts: Wording[]): Wording {
@@ -42,7 +42,7 @@ export function tuple(...parts: Wording[]): Wording {
 /** A line of algebra with numbers in it. Its = becomes ≈ if one of them had to be rounded. */
 export function math(literals: TemplateStringsArray, ...slots: Wording[]): Wording {
   return (outer) => {
-    const pen: Pen = { locale: outer.locale, decimals: outer.decimals };
+    const pen: Pen = { ...outer, hasRounded: false };
     const line = slots.reduce<string>((text, slot, index) => {
       const written = write(slot, pen);
       const after = literals[index + 1];

@@ -13,6 +13,7 @@ export interface Entry {
   key: string;
   label: Wording;
   value: number | Wording;
+  isShare?: boolean;
 }
 
 function requireFinite(value: number): number {
@@ -67,6 +68,10 @@ export class Worksheet {
   report(key: string, label: Wording, value: Wording | number): void {
     const plain = value instanceof Term ? value.value : value;
     this.entries.push({ key, label, value: typeof plain === 'number' ? requireFinite(plain) : plain });
+  }
+
+  reportShare(key: string, label: Wording, share: Term): void {
+    this.entries.push({ key, label, value: requireFinite(share.value), isShare: true });
   }
 
   /** Reports each value under the label that the table holds for its key. */

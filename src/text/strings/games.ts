@@ -22,6 +22,16 @@ export const classicText = {
   scissors: phrase('Scissors', 'Tijera', 'Schere'),
 };
 
+export const strategyText = {
+  top: phrase('Top', 'Arriba', 'Oben'),
+  bottom: phrase('Bottom', 'Abajo', 'Unten'),
+  left: phrase('Left', 'Izquierda', 'Links'),
+  right: phrase('Right', 'Derecha', 'Rechts'),
+  quoted: phrase('“{name}”', '«{name}»', '„{name}“'),
+  inRow: phrase('{name} (row\u00a0{number})', '{name} (fila\u00a0{number})', '{name} (Zeile\u00a0{number})'),
+  inColumn: phrase('{name} (column\u00a0{number})', '{name} (columna\u00a0{number})', '{name} (Spalte\u00a0{number})'),
+};
+
 export const gameText = {
   template: phrase(
     'Player 1 picks a row, and player 2 a column.',
@@ -32,6 +42,7 @@ export const gameText = {
   equilibrium: phrase('Nash equilibrium', 'Equilibrio de Nash', 'Nash-Gleichgewicht'),
   equilibria: phrase('Nash equilibria', 'Equilibrios de Nash', 'Nash-Gleichgewichte'),
   counts: phrase('{pure} pure, {mixed} mixed', 'puros: {pure}, mixtos: {mixed}', '{pure} rein, {mixed} gemischt'),
+  infinitelyMany: phrase('infinitely many', 'infinitos', 'unendlich viele'),
   numbered: phrase('Equilibrium {number}', 'Equilibrio {number}', 'Gleichgewicht {number}'),
   payoffs: phrase('Payoffs', 'Pagos', 'Auszahlungen'),
   expectedPayoffs: phrase('Expected payoffs', 'Pagos esperados', 'Erwartete Auszahlungen'),

@@ -2,14 +2,14 @@ import { phrase } from '../phrase';
 
 export const numberText = {
   notANumber: phrase(
-    'Type one number, such as 12.5 or 1/3.',
-    'Escribe un solo número, como 12,5 o 1/3.',
-    'Gib eine einzelne Zahl ein, etwa 12,5 oder 1/3.',
+    'Type one number, such as 12{mark}5 or 1/3.',
+    'Escribe un solo número, como 12{mark}5 o 1/3.',
+    'Gib eine einzelne Zahl ein, etwa 12{mark}5 oder 1/3.',
   ),
   ambiguous: phrase(
-    'This can be read two ways. Type {grouped} for the whole number or {decimal} for the decimal.',
-    'Se puede leer de dos formas. Escribe {grouped} para el entero o {decimal} para el decimal.',
-    'Das ist mehrdeutig. Gib {grouped} für die ganze Zahl oder {decimal} für die Dezimalzahl ein.',
+    'This can be read two ways. Which do you mean?',
+    'Se puede leer de dos formas. ¿Cuál quieres decir?',
+    'Das ist mehrdeutig. Was meinst du?',
   ),
   dividesByZero: phrase('Cannot divide by 0.', 'No se puede dividir entre 0.', 'Durch 0 kann man nicht teilen.'),
   noPercent: phrase(

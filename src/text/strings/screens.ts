@@ -7,6 +7,25 @@ export const formText = {
   classics: phrase('Classic games', 'Juegos clásicos', 'Klassische Spiele'),
   cleared: phrase('Form cleared', 'Formulario borrado', 'Formular geleert'),
   exampleLoaded: phrase('Example filled in', 'Ejemplo cargado', 'Beispiel eingetragen'),
+  noCost: phrase('No cost', 'Sin coste', 'Keine Kosten'),
+  costRequired: phrase(
+    'Type the cost, or choose “No cost”.',
+    'Escribe el coste o elige «Sin coste».',
+    'Gib die Kosten ein oder wähle „Keine Kosten“.',
+  ),
+  unfinished: phrase('Unsaved changes', 'Cambios sin guardar', 'Ungespeicherte Änderungen'),
+  unfinishedAdvice: phrase(
+    'You edited this problem earlier and did not save those changes.',
+    'Antes editaste este problema y no guardaste esos cambios.',
+    'Du hast diese Aufgabe zuvor bearbeitet und das nicht gespeichert.',
+  ),
+  restore: phrase('Restore', 'Restaurar', 'Zurückholen'),
+  restored: phrase('Changes restored', 'Cambios restaurados', 'Änderungen zurückgeholt'),
+  secondPayoffsReplaced: phrase(
+    'Player 2’s earlier payoffs were replaced',
+    'Se reemplazaron los pagos anteriores del jugador 2',
+    'Die früheren Auszahlungen von Spieler 2 wurden ersetzt',
+  ),
   optional: phrase('optional', 'opcional', 'freiwillig'),
   next: phrase('Next', 'Siguiente', 'Weiter'),
   done: phrase('Done', 'Listo', 'Fertig'),
@@ -49,6 +68,8 @@ export const resultText = {
   couldNotCopy: phrase('Could not copy', 'No se pudo copiar', 'Kopieren fehlgeschlagen'),
   inputsKept: phrase('Your inputs are kept', 'Tus datos se conservan', 'Deine Eingaben bleiben erhalten'),
   whatIf: phrase('What if', 'Y si…', 'Was wäre, wenn'),
+  changed: phrase('What if {changes}', 'Y si {changes}', 'Was wäre, wenn {changes}'),
+  isChanged: phrase('changed', 'cambiado', 'geändert'),
   inputToMove: phrase('Input to change', 'Dato que cambiar', 'Eingabe zum Ändern'),
   reset: phrase('Reset', 'Restablecer', 'Zurücksetzen'),
   was: phrase('{symbol} was {value}', '{symbol} era {value}', '{symbol} war {value}'),
@@ -68,52 +89,6 @@ export const statusText = {
   corner: phrase('Corner solution', 'Solución de esquina', 'Randlösung'),
   no_solution: phrase('No solution', 'Sin solución', 'Keine Lösung'),
   invalid: phrase('Cannot be solved', 'No se puede resolver', 'Nicht lösbar'),
-};
-
-export const savingText = {
-  save: phrase('Save', 'Guardar', 'Speichern'),
-  cancel: phrase('Cancel', 'Cancelar', 'Abbrechen'),
-  saveProblem: phrase('Save this problem', 'Guardar este problema', 'Aufgabe speichern'),
-  updateOrCopy: phrase(
-    'Update the saved problem, or keep it and save a copy.',
-    'Actualiza el problema guardado, o consérvalo y guarda una copia.',
-    'Aktualisiere die gespeicherte Aufgabe, oder behalte sie und speichere eine Kopie.',
-  ),
-  update: phrase('Update', 'Actualizar', 'Aktualisieren'),
-  saveCopy: phrase('Save a copy', 'Guardar una copia', 'Kopie speichern'),
-  title: phrase('Title', 'Título', 'Titel'),
-  blankTitle: phrase('Type a title.', 'Escribe un título.', 'Gib einen Titel ein.'),
-  longTitle: phrase(
-    'A title can have up to {limit} characters.',
-    'Un título puede tener hasta {limit} caracteres.',
-    'Ein Titel darf höchstens {limit} Zeichen haben.',
-  ),
-  saved: phrase('Saved', 'Guardado', 'Gespeichert'),
-  updated: phrase('Updated', 'Actualizado', 'Aktualisiert'),
-  renamed: phrase('Renamed', 'Nombre cambiado', 'Umbenannt'),
-  duplicated: phrase(
-    'Duplicated, at the top of the list',
-    'Duplicado al principio de la lista',
-    'Dupliziert, oben in der Liste',
-  ),
-  moved: phrase('Moved', 'Movido', 'Verschoben'),
-  deletedOne: phrase('Problem deleted', 'Problema eliminado', 'Aufgabe gelöscht'),
-  deletedMany: phrase('{count} problems deleted', '{count} problemas eliminados', '{count} Aufgaben gelöscht'),
-  deletedAll: phrase(
-    'All saved problems deleted',
-    'Se eliminaron todos los problemas guardados',
-    'Alle gespeicherten Aufgaben gelöscht',
-  ),
-  unreadable: phrase(
-    'Could not read the saved problems.',
-    'No se pudieron leer los problemas guardados.',
-    'Die gespeicherten Aufgaben waren nicht lesbar.',
-  ),
-  full: phrase(
-    'Could not save: storage is full. Delete some saved problems, then save again.',
-    'No se pudo guardar: el almacenamiento está lleno. Elimina algunos problemas y vuelve a guardar.',
-    'Speichern fehlgeschlagen: Der Speicher ist voll. Lösche einige Aufgaben und speichere erneut.',
-  ),
 };
 
 export const savedText = {
@@ -157,6 +132,10 @@ export const settingsText = {
   sample: phrase('200/3 shows as {value}', '200/3 se muestra como {value}', '200/3 erscheint als {value}'),
   showChart: phrase('Show charts', 'Mostrar gráficos', 'Grafiken anzeigen'),
   language: phrase('Language', 'Idioma', 'Sprache'),
+  decimalMark: phrase('Decimal mark', 'Separador decimal', 'Dezimalzeichen'),
+  automatic: phrase('Automatic', 'Automático', 'Automatisch'),
+  dot: phrase('Dot', 'Punto', 'Punkt'),
+  comma: phrase('Comma', 'Coma', 'Komma'),
   data: phrase('Your data', 'Tus datos', 'Deine Daten'),
   deleteAll: phrase(
     'Delete all saved problems',

@@ -9,9 +9,9 @@ export const validationText = {
   atMost: phrase('Must be at most {limit}.', 'Debe ser como máximo {limit}.', 'Darf höchstens {limit} sein.'),
   whole: phrase('Must be a whole number.', 'Debe ser un número entero.', 'Muss eine ganze Zahl sein.'),
   zeroCost: phrase(
-    'Must be greater than 0; leave it empty for no cost.',
-    'Debe ser mayor que 0; déjalo vacío si no hay coste.',
-    'Muss größer als 0 sein; ohne Kosten bleibt das Feld leer.',
+    'Must be greater than 0. If there is none, choose “No cost”.',
+    'Debe ser mayor que 0. Si no hay, elige «Sin coste».',
+    'Muss größer als 0 sein. Gibt es keine, wähle „Keine Kosten“.',
   ),
   minusInEquation: phrase(
     'Type {size}: the minus is already in the equation.',

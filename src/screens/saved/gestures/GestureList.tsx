@@ -28,9 +28,10 @@ function LiftedRow({ top, height, children }: LiftedRowProps): ReactElement {
 
 /** A long list whose rows can be swiped open, and held and dragged. */
 export function GestureList<Item extends Keyed>(props: GestureListProps<Item>): ReactElement {
-  const { items, rowHeight, screenHeight, renderRow } = props;
+  const { items, query, rowHeight, screenHeight, renderRow } = props;
   const [controller] = useState(() => new ListController(props));
   useLayoutEffect(() => controller.follow(props));
+  useLayoutEffect(() => controller.showTop(), [controller, query]);
   const { drag, gesture, attachSurface } = controller;
   const liftedIndex = useStore(drag.state, ({ lift }) => lift?.from);
   return (

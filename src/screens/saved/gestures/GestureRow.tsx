@@ -3,6 +3,7 @@ import { Animated, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Box } from '../../../components/primitives';
+import { shielding } from '../../../components/TapShield';
 import { space } from '../../../theme/tokens';
 import type { Lift } from './dragController';
 import type { Keyed, ListController } from './listController';
@@ -33,7 +34,9 @@ function Row<Item extends Keyed>({ item, index, pitch, renderRow, controller }: 
       {isOpen && <Box style={styles.actions}>{controller.renderActions(item)}</Box>}
       <Animated.View style={[styles.face, isOpen && { transform: [{ translateX: swipe.offset }] }]}>
         {renderRow(item)}
-        {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={swipe.close} style={StyleSheet.absoluteFill} />}
+        {isOpen && (
+          <Pressable aria-hidden tabIndex={-1} onPress={shielding(swipe.close)} style={StyleSheet.absoluteFill} />
+        )}
       </Animated.View>
     </Box>
   );

@@ -13,6 +13,8 @@ export interface Keyed {
 
 export interface GestureListProps<Item extends Keyed> {
   items: Item[];
+  /** The list starts from its top whenever this changes. */
+  query: string;
   rowHeight: number;
   screenHeight: number;
   renderRow: (item: Item) => ReactNode;
@@ -43,6 +45,11 @@ export class ListController<Item extends Keyed> {
   follow(props: GestureListProps<Item>): void {
     this.props = props;
     this.geometry.update({ pitch: props.rowHeight + ROW_GAP, count: props.items.length });
+  }
+
+  showTop(): void {
+    this.swipe.close();
+    this.scroller?.scrollTo({ y: 0, animated: false });
   }
 
   renderActions(item: Item): ReactNode {

@@ -1,16 +1,16 @@
-import type { Phrase } from '../../../text/phrase';
-import { classicText } from '../../../text/strings/games';
 import type { Dominant, Problem } from '../../types';
+import type { Wording } from '../../working/wording';
 import { dominantStrategy, eliminate, type Elimination } from './dominance';
 import { extremeEquilibria, membersOf, type Mix } from './equilibria';
-import { ownPayoffs, type PayoffTable, payoffTable } from './payoffTable';
+import { ownPayoffs, type PayoffTable, payoffTables } from './payoffTable';
 import { type Rational, rational } from './rational';
+import { strategyLabels } from './strategyNames';
 
 export const PLAYERS = [0, 1];
 
 /** A game and all that is known of it. Each list is by player. */
 export interface Game {
-  names: (string | Phrase)[][];
+  names: Wording[][];
   /** As typed, by own strategy and then the other's. */
   typed: number[][][];
   tables: PayoffTable[];
@@ -19,12 +19,6 @@ export interface Game {
   dominant: [Dominant | null, Dominant | null];
   eliminations: Elimination[];
   survivors: [number[], number[]];
-}
-
-/** The name of a strategy that the student has not named. */
-export function defaultStrategyName(player: number, strategy: number, rows: number, columns: number): string | Phrase {
-  if (rows === 2 && columns === 2) return strategy === 0 ? classicText.cooperate : classicText.defect;
-  return (player === 0 ? 'ABCD' : 'WXYZ')[strategy];
 }
 
 export function isPure({ support }: Mix): boolean {
@@ -50,16 +44,10 @@ export function equilibriumPayoffs({ tables }: Game, mixes: Mix[]): Rational[] {
 }
 
 export function analyse({ payoffs = [], strategyNames }: Problem): Game {
-  const tables = PLAYERS.map((player) => payoffTable(payoffs, player));
+  const tables = payoffTables(payoffs);
   const found = extremeEquilibria(tables);
   return {
-    names: tables.map(({ cells }, player) =>
-      cells.map(
-        (_, strategy) =>
-          strategyNames?.[player][strategy].trim() ||
-          defaultStrategyName(player, strategy, payoffs.length, payoffs[0].length),
-      ),
-    ),
+    names: strategyLabels(tables, strategyNames),
     typed: PLAYERS.map((player) => ownPayoffs(payoffs, player)),
     tables,
     equilibria: [...found.filter((mixes) => mixes.every(isPure)), ...found.filter((mixes) => !mixes.every(isPure))],

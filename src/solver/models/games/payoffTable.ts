@@ -12,7 +12,7 @@ export function ownPayoffs(payoffs: number[][][], player: number): number[][] {
   return payoffs[0].map((_, column) => payoffs.map((row) => row[column][1]));
 }
 
-export function payoffTable(payoffs: number[][][], player: number): PayoffTable {
+function payoffTable(payoffs: number[][][], player: number): PayoffTable {
   const fractions = ownPayoffs(payoffs, player).map((row) => row.map(readRational));
   let denominator = 1n;
   for (const row of fractions) {
@@ -22,4 +22,9 @@ export function payoffTable(payoffs: number[][][], player: number): PayoffTable 
     row.map(({ top, bottom }) => (bottom === denominator ? top : top * (denominator / bottom))),
   );
   return { cells, denominator };
+}
+
+/** By player. */
+export function payoffTables(payoffs: number[][][]): PayoffTable[] {
+  return [payoffTable(payoffs, 0), payoffTable(payoffs, 1)];
 }

@@ -92,6 +92,31 @@ describe('named games', () => {
     expect(found).toMatchObject({ dominant: [{ strategy: 1, kind: 'weak' }, null], survivors: [[0, 1], [0, 1]] });
   });
 
+  test('a continuum has infinitely many mixed equilibria', () => {
+    expect(valuesOf(game([[1, 1], [0, 0]], [[1, 1], [0, 0]])).equilibria).toBe('2 pure, infinitely many mixed');
+    expect(valuesOf(game([[2, 0], [0, 1]], [[1, 0], [0, 2]])).equilibria).toBe('2 pure, 1 mixed');
+  });
+
+  test.each([
+    ['a dilemma with defection first', [[4, 9], [0, 5]], [[4, 0], [9, 5]], [['Defect', 'Cooperate'], ['Defect', 'Cooperate']]],
+    ['a dilemma with defection in a corner', [[0, 5], [4, 9]], [[9, 5], [4, 0]], [['Cooperate', 'Defect'], ['Defect', 'Cooperate']]],
+    ['dominant strategies that are best for both', [[5, 9], [0, 4]], [[5, 0], [9, 4]], [['Top', 'Bottom'], ['Left', 'Right']]],
+    ['a dilemma for one player only', [[4, 9], [0, 5]], [[4, 0], [9, 4]], [['Top', 'Bottom'], ['Left', 'Right']]],
+    ['weak dominance', [[4, 5], [0, 5]], [[4, 0], [9, 5]], [['Top', 'Bottom'], ['Left', 'Right']]],
+    ['a larger game', [[4, 9, 9], [0, 5, 5]], [[4, 0, 0], [9, 5, 5]], [['A', 'B'], ['W', 'X', 'Y']]],
+  ])('unnamed strategies in %s', (_, first, second, names) => {
+    expect(solve(game(first, second)).game!.names).toEqual(names);
+  });
+
+  test.each([
+    [[['High', 'high'], ['High', 'Low']], '(High (row\u00a01), High)'],
+    [[['Up', 'Down'], ['', 'Defect']], '(Up, Defect (column\u00a01))'],
+    [[['10', '20'], ['$5', '$6']], '(“10”, “$5”)'],
+    [[['Hit, run', 'Stay'], ['Plan 1', 'Plan 2']], '(“Hit, run”, Plan 1)'],
+  ])('the names %j give an answer with one meaning', (names, equilibrium) => {
+    expect(valuesOf(game([[4, 9], [0, 5]], [[4, 0], [9, 5]], names)).equilibrium).toBe(equilibrium);
+  });
+
   test('elimination goes round by round', () => {
     expect(solve(game([[1, 1, 0], [0, 0, 2]], [[0, 2, 1], [3, 1, 0]])).game!.eliminationRounds).toEqual([[0, 2], [3, 0, 1]]);
   });

@@ -16,13 +16,9 @@ function reportEquilibria(sheet: Worksheet, game: Game): void {
   const { equilibria } = game;
   const pure = equilibria.filter((mixes) => mixes.every(isPure)).length;
   const isSingle = equilibria.length === 1 && pure === 1;
-  if (!isSingle) {
-    sheet.report(
-      'equilibria',
-      text.equilibria,
-      say(text.counts, { pure: String(pure), mixed: String(equilibria.length - pure) }),
-    );
-  }
+  const groups = continua(equilibria).map((group) => `{${group.map((index) => index + 1).join(', ')}}`);
+  const mixed = groups.length > 0 ? text.infinitelyMany : String(equilibria.length - pure);
+  if (!isSingle) sheet.report('equilibria', text.equilibria, say(text.counts, { pure: String(pure), mixed }));
   equilibria.forEach((mixes, index) => {
     const number = isSingle ? '' : String(index + 1);
     const payoffs = tuple(...equilibriumPayoffs(game, mixes).map(withDecimal));
@@ -35,7 +31,6 @@ function reportEquilibria(sheet: Worksheet, game: Game): void {
   });
 
   if (pure === 0) sheet.note(text.noPure);
-  const groups = continua(equilibria).map((group) => `{${group.map((index) => index + 1).join(', ')}}`);
   if (groups.length > 0) sheet.note(say(text.continuum, { groups: joined(groups, ', ') }));
 }
 

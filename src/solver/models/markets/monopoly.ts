@@ -2,14 +2,14 @@ import { curveText, monopolyText as text, symbols, valueLabels } from '../../../
 import { captioned, DEMAND_FIELDS, demandTemplate, readDemand } from '../../linear/curves';
 import { solveMonopoly } from '../../linear/monopolist';
 import { defineModel } from '../../model';
-import { OPTIONAL, param, PER_UNIT, ZERO_OR_MORE } from '../../params';
+import { COST, OPTIONAL, param, ZERO_OR_MORE } from '../../params';
 import { math } from '../../working/wording';
 
 export const monopoly = defineModel({
   id: 'monopoly',
   form: () => [
     ...DEMAND_FIELDS,
-    param('c', 'c', text.costIntercept, OPTIONAL, ZERO_OR_MORE, PER_UNIT),
+    param('c', 'c', text.costIntercept, COST, ZERO_OR_MORE),
     param('e', 'e', text.costSlope, OPTIONAL, ZERO_OR_MORE),
   ],
   equations: (options) => [

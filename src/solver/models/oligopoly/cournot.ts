@@ -4,6 +4,7 @@ import { captioned, DEMAND_FIELDS, demandTemplate, readDemand } from '../../line
 import { COST_FIELD } from '../../linear/monopolist';
 import { defineModel } from '../../model';
 import { COST, OPTIONAL, param, ZERO_OR_MORE } from '../../params';
+import type { Inputs } from '../../types';
 import { Term } from '../../working/term';
 import { math, type Wording } from '../../working/wording';
 import { workManyFirms } from './cournot/manyFirms';
@@ -22,9 +23,17 @@ const MANY_FIRM_FIELDS = [
   COST_FIELD,
 ];
 
-function previewCost(subscript: string, c = 0, e = 0): Wording {
+function previewCost(subscript: string, c: number | undefined, e = 0): Wording[] {
+  if (c === undefined) return [];
   const cost = totalCost({ c: new Term(c, 'given'), d: new Term(e, 'given') }, `q${subscript}`);
-  return captioned(text.totalCost, math`C${subscript} = ${cost}`);
+  return [captioned(text.totalCost, math`C${subscript} = ${cost}`)];
+}
+
+/** Identical firms can take over the two firms' cost only if that is one constant. */
+function carryCost({ c, c1, c2, e1, e2 }: Inputs): Inputs {
+  if (c !== undefined) return { c1: c, c2: c };
+  const costs = new Set([c1, c2].filter((cost) => cost !== undefined));
+  return costs.size === 1 && !e1 && !e2 ? { c: [...costs][0] } : {};
 }
 
 export const cournot = defineModel({
@@ -43,7 +52,8 @@ export const cournot = defineModel({
           math`${symbols.marginalCost}₂ = c₂ + e₂q₂`,
         ],
   preview: ({ c, c1, c2, e1, e2 }, { firms }) =>
-    firms === 'many' ? [previewCost('', c)] : [previewCost('₁', c1, e1), previewCost('₂', c2, e2)],
+    firms === 'many' ? previewCost('', c) : [...previewCost('₁', c1, e1), ...previewCost('₂', c2, e2)],
+  carryOver: carryCost,
   work: (sheet) => (sheet.options.firms === 'many' ? workManyFirms : workTwoFirms)(sheet, readDemand(sheet)),
   headline: ['q1', 'q2', 'price'],
   examples: [

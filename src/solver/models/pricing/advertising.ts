@@ -15,7 +15,7 @@ export const advertising = defineModel({
   work(sheet) {
     const size = combine('abs', sheet.input('Ep'));
     const ratio = sheet.step(text.dorfmanSteiner).derive('A/S', sheet.input('Ea').over(size));
-    sheet.report('ratio', text.ratio, ratio);
+    sheet.reportShare('ratio', text.ratio, ratio);
     if (!size.exceeds(1)) sheet.note(text.inelasticWarning);
     if (!sheet.has('sales')) return;
     sheet.report(

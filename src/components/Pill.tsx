@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { corner, ink, line, size, space, tints } from '../theme/tokens';
+import { type } from '../theme/typography';
+import { Box, Words } from './primitives';
+import { Touchable } from './Touchable';
+
+interface PillProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  /** For a screen reader, where the label alone says too little. */
+  spoken?: string;
+  isOn: boolean;
+  /** Adds an amber outline and a dot. */
+  isFlagged?: boolean;
+  onPress: () => void;
+  testID: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Pill({ label, spoken = label, isOn, isFlagged, style, ...props }: PillProps): ReactElement {
+  return (
+    <Touchable
+      {...props}
+      aria-checked={isOn}
+      aria-label={spoken}
+      style={[styles.pill, isOn && styles.on, isFlagged && styles.flagged, style]}
+    >
+      <Words style={isOn ? styles.labelOn : styles.label}>{label}</Words>
+      {isFlagged && <Box style={styles.dot} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    minWidth: size.target,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    borderColor: line.strong,
+  },
+  on: { borderColor: tints.action.text, backgroundColor: tints.action.fill },
+  flagged: { borderColor: tints.caution.text },
+  label: { ...type.label, color: ink.main },
+  labelOn: { ...type.label, color: tints.action.text },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 12,
+    height: 12,
+    borderRadius: corner.round,
+    backgroundColor: tints.caution.text,
+  },
+});

@@ -1,0 +1,68 @@
+import type { Locale } from '../../../text/locale';
+import { type Phrase, phrase, translate } from '../../../text/phrase';
+import { classicText, strategyText as text } from '../../../text/strings/games';
+import type { Wording } from '../../working/wording';
+import { dominantStrategy } from './dominance';
+import { type PayoffTable, payoffTables } from './payoffTable';
+
+const SIDES = [
+  [text.top, text.bottom],
+  [text.left, text.right],
+];
+const LETTERS = ['ABCD', 'WXYZ'].map((letters) => [...letters].map((letter) => phrase(letter, letter, letter)));
+
+/** Could be taken for a payoff or a probability, or for two names in a list. */
+const NEEDS_QUOTES = /^[^a-zà-öø-ÿ]*[\d¼-¾⅐-⅞]|[,;()]/i;
+
+/** Names that say nothing of the payoffs, by player and strategy. */
+export function neutralNames(rows: number, columns: number): Phrase[][] {
+  return rows === 2 && columns === 2 ? SIDES : [LETTERS[0].slice(0, rows), LETTERS[1].slice(0, columns)];
+}
+
+/** In a prisoner's dilemma, each player's strictly dominant strategy. Both would do better in the opposite cell. */
+function defections(tables: PayoffTable[]): number[] | undefined {
+  if (tables.some(({ cells }) => cells.length > 2)) return undefined;
+  const dominant = tables.map(dominantStrategy).flatMap((found) => (found?.kind === 'strict' ? [found.strategy] : []));
+  if (dominant.length < 2) return undefined;
+  const bothRegret = tables.every(({ cells }, player) => {
+    const [own, other] = [dominant[player], dominant[1 - player]];
+    return cells[1 - own][1 - other] > cells[own][other];
+  });
+  return bothRegret ? dominant : undefined;
+}
+
+function namesFor(tables: PayoffTable[]): Phrase[][] {
+  return (
+    defections(tables)?.map((defection) =>
+      [0, 1].map((strategy) => (strategy === defection ? classicText.defect : classicText.cooperate)),
+    ) ?? neutralNames(tables[0].cells.length, tables[1].cells.length)
+  );
+}
+
+/** The names of strategies that the student has not named. */
+export function defaultNames(payoffs: number[][][]): Phrase[][] {
+  return namesFor(payoffTables(payoffs));
+}
+
+function label(names: string[], strategy: number, player: number, locale: Locale): string {
+  const own = names[strategy];
+  const name = NEEDS_QUOTES.test(own) ? translate(text.quoted, locale, { name: own }) : own;
+  const isRepeated = names.some((other, index) => index !== strategy && other.toLowerCase() === own.toLowerCase());
+  return isRepeated ? translate([text.inRow, text.inColumn][player], locale, { name, number: strategy + 1 }) : name;
+}
+
+/** What an answer calls each strategy. No two of a player's read alike, and none reads as a number. */
+export function strategyLabels(tables: PayoffTable[], typed?: string[][]): Wording[][] {
+  return namesFor(tables).map((defaults, player) => {
+    const labels: Partial<Record<Locale, string[]>> = {};
+    const labelsIn = (locale: Locale): string[] => {
+      const names = defaults.map((name, strategy) => typed?.[player][strategy].trim() || name[locale]);
+      return names.map((_, strategy) => label(names, strategy, player, locale));
+    };
+    return defaults.map(
+      (_, strategy) =>
+        ({ locale }) =>
+          (labels[locale] ??= labelsIn(locale))[strategy],
+    );
+  });
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import { createDesk } from '../state/createDesk';
+import { createSettingsStore } from '../state/createSettingsStore';
+import { blankDraft, draftFromExample } from '../state/draft';
+import { saveChoices } from '../state/problemInHand';
+import { findRecord } from '../storage/savedRecords';
+import { launch, MARKET } from './savedFixtures';
+
+/** One copy of the app without its screens, doing what each screen does with the problem in hand. */
+export async function student(storage) {
+  const saved = await launch(storage);
+  const desk = createDesk(saved.store, createSettingsStore(storage, 'en'));
+  let hand = desk.hand(MARKET);
+  const state = () => hand.getState();
+  const written = () => jest.advanceTimersByTimeAsync(0);
+  return {
+    saved,
+    state,
+    choices: () => saveChoices(state().link, saved.state().entries),
+    goToSolveTab: () => void (hand = desk.hand(MARKET)),
+    open: (key) => void (hand = desk.hand(desk.open(key, findRecord(saved.state().entries, key)!))),
+    type: (texts) => Object.entries(texts).forEach(([key, text]) => state().type(key, String(text))),
+    slide: (inputs) => state().slide({ ...(state().slid ?? state().problem!.inputs), ...inputs }),
+    clear: () => state().startOver(blankDraft(state().model, state().draft.notation)),
+    example: (index) =>
+      state().startOver(draftFromExample(state().model, state().model.examples[index], state().draft.notation)),
+    async saveAsNew(title) {
+      const id = randomUUID();
+      state().saveAsNew(id, title);
+      await written();
+      return id;
+    },
+    async update(title) {
+      state().update(title);
+      await written();
+    },
+  };
+}
