@@ -98,11 +98,11 @@ export class App {
   }
 
   /** Two taps on one spot, 150 ms apart, whatever lies there by the second. */
-  async doubleTap(target: Locator) {
+  async doubleTap(target: Locator, across = 0.5) {
     await target.scrollIntoViewIfNeeded();
     await this.shieldGone();
     const box = (await target.boundingBox())!;
-    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const [x, y] = [box.x + across * box.width, box.y + box.height / 2];
     const session = await this.page.context().newCDPSession(this.page);
     const tap = (at) => [
       session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] }),

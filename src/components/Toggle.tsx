@@ -19,7 +19,6 @@ export function Toggle({ label, isOn, onChange, testID }: ToggleProps): ReactEle
     <Touchable
       testID={testID}
       role="switch"
-      repeats
       aria-checked={isOn}
       aria-label={label}
       onPress={() => onChange(!isOn)}

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -60,11 +60,13 @@ export function PasteDialog({ onClose }: PasteDialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: {
-    height: 96,
+    height: 72,
     paddingVertical: space.sm,
     color: ink.main,
     fontFamily: face.regular,
     fontSize: 16,
     textAlignVertical: 'top',
-  },
+    // A browser takes many seconds to wrap a whole list.
+    whiteSpace: 'pre',
+  } as TextStyle,
 });
