@@ -3,14 +3,15 @@ import { classicText as text } from '../../../text/strings/games';
 import type { Example } from '../../model';
 
 /** Both players have the same strategies. The cells run row by row. */
-function classic(title: Phrase, strategies: Phrase[], ...cells: [number, number][]): Example {
-  const size = strategies.length;
-  const payoffs = strategies.map((_, row) => cells.slice(row * size, (row + 1) * size));
-  return { title, inputs: {}, strategies: [strategies, strategies], payoffs };
+function classic(title: Phrase, strategies: Phrase[] | undefined, ...cells: [number, number][]): Example {
+  const size = Math.sqrt(cells.length);
+  const payoffs = Array.from({ length: size }, (_, row) => cells.slice(row * size, (row + 1) * size));
+  return { title, inputs: {}, strategies: strategies && [strategies, strategies], payoffs };
 }
 
 export const CLASSICS = [
-  classic(text.dilemma, [text.cooperate, text.defect], [-1, -1], [-3, 0], [0, -3], [-2, -2]),
+  // Unnamed, so that Cooperate and Defect follow the payoffs when a student types over them.
+  classic(text.dilemma, undefined, [-1, -1], [-3, 0], [0, -3], [-2, -2]),
   classic(text.sexes, [text.opera, text.football], [2, 1], [0, 0], [0, 0], [1, 2]),
   classic(text.pennies, [text.heads, text.tails], [1, -1], [-1, 1], [-1, 1], [1, -1]),
   classic(text.chicken, [text.swerve, text.straight], [0, 0], [-1, 1], [1, -1], [-10, -10]),
