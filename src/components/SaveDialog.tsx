@@ -5,11 +5,10 @@ import { useLocale } from '../hooks/useLocale';
 import { type Hand, saveChoices } from '../state/problemInHand';
 import { useSaved } from '../state/saved';
 import { newId } from '../storage/newId';
-import { titlesOf } from '../storage/savedRecords';
+import { titleBeside } from '../storage/savedRecords';
 import { translate } from '../text/phrase';
 import { printDate } from '../text/printDate';
 import { savingText as text } from '../text/strings/saving';
-import { copyTitle } from '../text/titles';
 import { Dialog } from './Dialog';
 import { TitleForm } from './TitleForm';
 
@@ -27,7 +26,7 @@ export function SaveDialog({ hand, onClose }: SaveDialogProps): ReactElement {
   const saveNew = {
     label: (original ? text.saveCopy : text.save)[locale],
     run(title: string): void {
-      saveAsNew(id, title.trim() === original?.title ? copyTitle(title, titlesOf(entries), locale) : title);
+      saveAsNew(id, original ? titleBeside(original, title, entries, locale) : title);
       onClose();
     },
   };

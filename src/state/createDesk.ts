@@ -2,7 +2,7 @@ import { findModel } from '../solver';
 import { problemOf, type SavedProblem } from '../storage/savedRecords';
 import type { Notation } from '../text/locale';
 import type { SavedStore } from './createSavedStore';
-import type { SettingsStore } from './createSettingsStore';
+import { displayOf, type SettingsStore } from './createSettingsStore';
 import { createHand, type Hand, type Work } from './problemInHand';
 
 /** Which problem a form or a result shows. */
@@ -24,7 +24,7 @@ export function createDesk(saved: SavedStore, settings: SettingsStore): Desk {
   const unfinished = new Map<string, Work>();
   let lastOpened: { key: string; hand: Hand } | undefined;
 
-  const notation = (): Notation => ({ locale: settings.getState().locale, mark: settings.getState().markInUse() });
+  const notation = (): Notation => displayOf(settings.getState());
 
   settings.subscribe((now, before) => {
     if (now.locale === before.locale && now.decimalMark === before.decimalMark) return;

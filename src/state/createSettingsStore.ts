@@ -3,7 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { serially } from '../storage/serially';
 import { readSettingsFile, type Settings, settingsFrom, writeSettingsFile } from '../storage/settingsFile';
-import { closestLocale, type DecimalMark, usualMark } from '../text/locale';
+import { closestLocale, type DecimalMark, type Display, usualMark } from '../text/locale';
 import { shellText } from '../text/strings/shell';
 import { showFailure, showWriteFailure } from './toasts';
 
@@ -15,6 +15,10 @@ export interface SettingsState extends Settings {
 }
 
 export type SettingsStore = UseBoundStore<StoreApi<SettingsState>>;
+
+export function displayOf({ locale, decimals, markInUse }: SettingsState): Display {
+  return { locale, decimals, mark: markInUse() };
+}
 
 export function createSettingsStore(store: KeyValueStore, deviceTag: string): SettingsStore {
   const deviceLocale = closestLocale(deviceTag);

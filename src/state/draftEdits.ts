@@ -1,6 +1,6 @@
 import { MAX_STRATEGIES, type ModelDef, paramsOf, type Problem, withDefaults } from '../solver';
 import { readNumber } from '../text/readNumber';
-import { type Draft, draftFromProblem, indices, payoffKey, withInput } from './draft';
+import { type Draft, draftFromProblem, withInput } from './draft';
 import { readDraft } from './readDraft';
 
 /** Typing a cost takes back "No cost". */
@@ -23,9 +23,9 @@ export function withOption(draft: Draft, model: ModelDef, name: string, value: s
 export function withoutConstantSum(draft: Draft, model: ModelDef): { next: Draft; replacesTyped: boolean } {
   const { derived } = readDraft(model, { ...draft, rows: MAX_STRATEGIES, columns: MAX_STRATEGIES });
   const valueOf = (text: string): number | undefined => readNumber(text, 'number', draft.notation).value;
-  const replacesTyped = indices(MAX_STRATEGIES)
-    .flatMap((row) => indices(MAX_STRATEGIES).map((column) => payoffKey(row, column, 1)))
-    .some((key) => draft.texts[key]?.trim() && valueOf(draft.texts[key]) !== valueOf(derived[key]));
+  const replacesTyped = Object.keys(derived).some(
+    (key) => draft.texts[key]?.trim() && valueOf(draft.texts[key]) !== valueOf(derived[key]),
+  );
   return { next: { ...draft, isConstantSum: false, texts: { ...draft.texts, ...derived } }, replacesTyped };
 }
 

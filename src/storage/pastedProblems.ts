@@ -3,7 +3,7 @@ import { wholeRecordsIn } from './salvage';
 import { entriesFrom, type SavedEntry } from './savedRecords';
 
 /** More than a full list comes to. */
-export const MAX_PASTED_LENGTH = 1_000_000;
+const MAX_PASTED_LENGTH = 1_000_000;
 
 export interface PastedProblems {
   /** Those that can be opened. */

@@ -3,7 +3,15 @@ import type { Locale } from '../text/locale';
 import { copyTitle, isCopyTitleOf } from '../text/titles';
 import { isSameProblem } from './sameProblem';
 import { adding, amending, type Change } from './savedChanges';
-import { entryOf, findRecord, problemOf, type SavedEntry, type SavedProblem, titlesOf } from './savedRecords';
+import {
+  entryOf,
+  findRecord,
+  problemOf,
+  type SavedEntry,
+  type SavedProblem,
+  titleBeside,
+  titlesOf,
+} from './savedRecords';
 
 export interface Update {
   /** The record as the student last saw it. */
@@ -28,7 +36,7 @@ export function updating(key: string, { seen, title, problem, at, copyId, locale
         entries,
       );
     }
-    const ownTitle = title === stored.title ? copyTitle(title, titlesOf(entries), locale) : title;
+    const ownTitle = titleBeside(stored, title, entries, locale);
     return adding({ ...fields, id: copyId, title: ownTitle, createdAt: at, updatedAt: at })(entries);
   };
 }

@@ -1,5 +1,6 @@
 import { isRecord, isSolvable, type Problem } from '../solver';
-import { titleFault } from '../text/titles';
+import type { Locale } from '../text/locale';
+import { copyTitle, titleFault } from '../text/titles';
 
 export interface SavedProblem extends Problem {
   id: string;
@@ -60,6 +61,11 @@ export function findRecord(entries: SavedEntry[], key: string | undefined): Save
 
 export function titlesOf(entries: SavedEntry[]): Set<string> {
   return new Set(entries.flatMap(({ problem }) => (problem ? [problem.title] : [])));
+}
+
+/** The title of a copy. If the student kept the original's, it says that it is a copy. */
+export function titleBeside(original: SavedProblem, title: string, entries: SavedEntry[], locale: Locale): string {
+  return title.trim() === original.title ? copyTitle(title, titlesOf(entries), locale) : title;
 }
 
 /** Just the problem, without the record around it. */

@@ -42,7 +42,7 @@ export class FormSession {
     if (input) this.reveal(input, ROOM_BELOW);
   }
 
-  reveal(part: TextInput | View, roomBelow = 0): void {
+  reveal(part: TextInput | View, roomBelow: number): void {
     if (!this.content || this.view.height === 0) return;
     part.measureLayout(this.content, (_left, top, _width, height) => {
       const lowest = top + height + roomBelow - this.view.height;

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { layoutChart } from '../../chart/layoutChart';
 import { type ModelDef, solve } from '../../solver';
+import { displayOf } from '../../state/createSettingsStore';
 import { useSettings } from '../../state/settings';
 
 const DELAY_MS = 400;
@@ -11,8 +12,7 @@ const ANY_WIDTH = 340;
 export function useRehearsal(model: ModelDef): void {
   useEffect(() => {
     const timer = setTimeout(() => {
-      const { locale, decimals, markInUse } = useSettings.getState();
-      const display = { locale, decimals, mark: markInUse() };
+      const display = displayOf(useSettings.getState());
       const { chart } = solve({ ...model.examples[0], modelId: model.id }, display);
       if (chart) layoutChart(chart, ANY_WIDTH, display);
     }, DELAY_MS);

@@ -47,7 +47,7 @@ export function analyse({ payoffs = [], strategyNames }: Problem): Game {
   const tables = payoffTables(payoffs);
   const found = extremeEquilibria(tables);
   return {
-    names: strategyLabels(tables, strategyNames),
+    names: strategyLabels(payoffs, strategyNames),
     typed: PLAYERS.map((player) => ownPayoffs(payoffs, player)),
     tables,
     equilibria: [...found.filter((mixes) => mixes.every(isPure)), ...found.filter((mixes) => !mixes.every(isPure))],

@@ -19,9 +19,8 @@ export function neutralNames(rows: number, columns: number): Phrase[][] {
   return rows === 2 && columns === 2 ? SIDES : [LETTERS[0].slice(0, rows), LETTERS[1].slice(0, columns)];
 }
 
-/** In a prisoner's dilemma, each player's strictly dominant strategy. Both would do better in the opposite cell. */
+/** In a 2×2 prisoner's dilemma, each player's strictly dominant strategy. Both would do better in the opposite cell. */
 function defections(tables: PayoffTable[]): number[] | undefined {
-  if (tables.some(({ cells }) => cells.length > 2)) return undefined;
   const dominant = tables.map(dominantStrategy).flatMap((found) => (found?.kind === 'strict' ? [found.strategy] : []));
   if (dominant.length < 2) return undefined;
   const bothRegret = tables.every(({ cells }, player) => {
@@ -31,17 +30,14 @@ function defections(tables: PayoffTable[]): number[] | undefined {
   return bothRegret ? dominant : undefined;
 }
 
-function namesFor(tables: PayoffTable[]): Phrase[][] {
-  return (
-    defections(tables)?.map((defection) =>
-      [0, 1].map((strategy) => (strategy === defection ? classicText.defect : classicText.cooperate)),
-    ) ?? neutralNames(tables[0].cells.length, tables[1].cells.length)
-  );
-}
-
 /** The names of strategies that the student has not named. */
 export function defaultNames(payoffs: number[][][]): Phrase[][] {
-  return namesFor(payoffTables(payoffs));
+  const [rows, columns] = [payoffs.length, payoffs[0].length];
+  const dilemma = rows === 2 && columns === 2 ? defections(payoffTables(payoffs)) : undefined;
+  if (!dilemma) return neutralNames(rows, columns);
+  return dilemma.map((defection) =>
+    [0, 1].map((strategy) => (strategy === defection ? classicText.defect : classicText.cooperate)),
+  );
 }
 
 function label(names: string[], strategy: number, player: number, locale: Locale): string {
@@ -52,8 +48,8 @@ function label(names: string[], strategy: number, player: number, locale: Locale
 }
 
 /** What an answer calls each strategy. No two of a player's read alike, and none reads as a number. */
-export function strategyLabels(tables: PayoffTable[], typed?: string[][]): Wording[][] {
-  return namesFor(tables).map((defaults, player) => {
+export function strategyLabels(payoffs: number[][][], typed?: string[][]): Wording[][] {
+  return defaultNames(payoffs).map((defaults, player) => {
     const labels: Partial<Record<Locale, string[]>> = {};
     const labelsIn = (locale: Locale): string[] => {
       const names = defaults.map((name, strategy) => typed?.[player][strategy].trim() || name[locale]);
