@@ -40,7 +40,7 @@ export function DraftInput({ fieldKey: key, isName, placeholder, ...props }: Dra
       onChangeText={(text) => type(key, text)}
       onFocus={() => {
         session.active.setState({ key: isNumber && derived === undefined ? key : undefined });
-        session.revealFocused();
+        session.revealField(key);
         dismissConfirmation();
       }}
       onBlur={() => leave(key)}

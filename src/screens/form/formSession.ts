@@ -34,11 +34,13 @@ export class FormSession {
   resizedTo(height: number): void {
     const hasShrunk = height < this.view.height;
     this.view.height = height;
-    if (hasShrunk) this.revealFocused();
+    if (!hasShrunk) return;
+    for (const [key, input] of this.inputs) if (input.isFocused()) this.revealField(key);
   }
 
-  revealFocused(): void {
-    const input = [...this.inputs.values()].find((candidate) => candidate.isFocused());
+  /** By key, because in a browser an input does not count as focused until its `onFocus` has run. */
+  revealField(key: string): void {
+    const input = this.inputs.get(key);
     if (input) this.reveal(input, ROOM_BELOW);
   }
 
